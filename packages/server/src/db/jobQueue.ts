@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+import type { z } from 'zod';
+import type { Database } from './database.js';
+
+/** A payload holds row ids only: no user id and no personal data. */
+export interface JobType<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+interface JobOptions {
+  runAt?: Date;
+  /** Replaces the queued job that has the same key. */
+  jobKey?: string;
+}
+
+/** Queues a job. In a transaction, the job exists only if it commits. */
+export async function enqueueJob<Payload>(
+  database: Database,
+  jobType: JobType<Payload>,
+  payload: Payload,
+  options: JobOptions = {}
+): Promise<void> {
+  await sql`
+    select 1 from graphile_worker.add_job(
+      ${jobType.name},
+      ${JSON.stringify(payload)}::json,
+      run_at => ${options.runAt ?? null},
+      job_key => ${options.jobKey ?? null}
+    )`.execute(database);
+}

@@ -1,0 +1,7 @@
+import type { AppContext } from '../../appContext.js';
+import type { Api } from '../Api.js';
+
+export function registerGeocodingRoutes(
+  _api: Api,
+  _context: AppContext
+): void {}

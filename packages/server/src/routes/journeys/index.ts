@@ -1,0 +1,4 @@
+import type { AppContext } from '../../appContext.js';
+import type { Api } from '../Api.js';
+
+export function registerJourneyRoutes(_api: Api, _context: AppContext): void {}
