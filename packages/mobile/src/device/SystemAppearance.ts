@@ -1,0 +1,4 @@
+export interface SystemAppearance {
+  /** Makes system-drawn parts (keyboard, pickers, dialogs) follow the app's theme. */
+  setColorScheme: (scheme: 'system' | 'light' | 'dark') => void;
+}
