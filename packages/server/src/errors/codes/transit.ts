@@ -1,1 +1,5 @@
-export const TRANSIT_ERROR_CODES = [] as const;
+export const TRANSIT_ERROR_CODES = [
+  'timetable_unavailable',
+  'stop_not_found',
+  'favourite_limit_reached',
+] as const;

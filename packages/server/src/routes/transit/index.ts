@@ -1,4 +1,7 @@
 import type { AppContext } from '../../appContext.js';
 import type { Api } from '../Api.js';
+import { registerCityRoutes } from './city.js';
 
-export function registerTransitRoutes(_api: Api, _context: AppContext): void {}
+export function registerTransitRoutes(api: Api, context: AppContext): void {
+  registerCityRoutes(api, context);
+}
