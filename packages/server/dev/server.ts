@@ -38,6 +38,7 @@ function readDevConfig(cityName: string, smtpUrl: string) {
     SMTP_URL: smtpUrl,
     GTFS_REALTIME_TRIP_UPDATES_URL: `${localUrl}/dev/transit/trip-updates.pb`,
     GTFS_REALTIME_ALERTS_URL: `${localUrl}/dev/transit/alerts.pb`,
+    BIKE_GBFS_URL: `${localUrl}/dev/bikes/gbfs/gbfs.json`,
     ...process.env,
   });
 }
