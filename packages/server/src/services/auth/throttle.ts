@@ -12,6 +12,7 @@ const ATTEMPT_LIMITS = {
   sign_in: 5,
   confirm_email: 5,
   delete_data: 5,
+  receipt_mail: 10,
 };
 
 type ThrottledAction = keyof typeof ATTEMPT_LIMITS;
