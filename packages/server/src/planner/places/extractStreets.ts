@@ -1,0 +1,85 @@
+// OpenStreetMap splits a street into many ways; riders expect one result.
+import {
+  calculateDistanceMetres,
+  type Coordinates,
+} from '../geometry/distance.js';
+import { getWayNodes, type OsmData, type OsmWay } from '../osm/osmData.js';
+import { splitWords } from '../search/splitWords.js';
+import type { Street } from './placeData.js';
+import { calculateCenter, findNearest } from './proximity.js';
+
+const POINT_SPACING_METRES = 30;
+/** Ways of one name that lie further apart are different streets. */
+const MAX_GAP_METRES = 1000;
+const STREET_PROMINENCE = 0.5;
+const NON_STREET_HIGHWAYS = new Set([
+  'bus_stop',
+  'construction',
+  'platform',
+  'proposed',
+]);
+
+interface StreetPart {
+  way: OsmWay;
+  points: Coordinates[];
+}
+
+export function getNameKey(name: string): string {
+  return splitWords(name).join(' ');
+}
+
+function samplePoints(nodes: Coordinates[]): Coordinates[] {
+  return nodes.flatMap((from, index) => {
+    const to = nodes[index + 1] ?? from;
+    const lengthMetres = calculateDistanceMetres(from, to);
+    const count = Math.max(Math.ceil(lengthMetres / POINT_SPACING_METRES), 1);
+    return Array.from({ length: count }, (_, step) => ({
+      lat: from.lat + ((to.lat - from.lat) * step) / count,
+      lon: from.lon + ((to.lon - from.lon) * step) / count,
+    }));
+  });
+}
+
+/** Returns `parts` with `newPart` joined to all of those that it lies close to. */
+function mergePart(parts: StreetPart[], newPart: StreetPart): StreetPart[] {
+  const ends = [newPart.points[0]!, newPart.points.at(-1)!];
+  const closeParts = parts.filter(part =>
+    ends.some(end => findNearest(part.points, end, MAX_GAP_METRES))
+  );
+  const points = [...closeParts, newPart].flatMap(part => part.points);
+  return [
+    ...parts.filter(part => !closeParts.includes(part)),
+    { way: newPart.way, points },
+  ];
+}
+
+function toStreet({ way: { tags }, points }: StreetPart): Street {
+  return {
+    ...findNearest(points, calculateCenter(points))!,
+    name: tags.name!,
+    category: 'street',
+    description: null,
+    prominence: STREET_PROMINENCE,
+    keywords: tags.alt_name ?? '',
+    points,
+    houses: [],
+  };
+}
+
+/** Returns the streets of each name, keyed by `getNameKey`. */
+export function extractStreets(osm: OsmData): Map<string, Street[]> {
+  const partsByName = new Map<string, StreetPart[]>();
+  for (const way of osm.ways.values()) {
+    const { highway, name } = way.tags;
+    if (!highway || !name || NON_STREET_HIGHWAYS.has(highway)) continue;
+    const points = samplePoints(getWayNodes(osm, way));
+    if (points.length === 0) continue;
+
+    const key = getNameKey(name);
+    const parts = partsByName.get(key) ?? [];
+    partsByName.set(key, mergePart(parts, { way, points }));
+  }
+  return new Map(
+    [...partsByName].map(([key, parts]) => [key, parts.map(toStreet)])
+  );
+}
