@@ -14,6 +14,7 @@ export const bikeConfigShape = {
   BIKE_TOMP_API_KEY: z.string().optional(),
   BIKE_TOMP_MAAS_ID: z.string().default('drumo'),
   BIKE_CALLBACK_API_KEY: secretSchema.optional(),
+  BIKE_QR_CODE_PREFIX: z.string().default('drumo://bikes/'),
   BIKE_UNLOCK_FEE_MINOR: amountSchema.min(0).default(200),
   BIKE_RATE_PER_MINUTE_MINOR: amountSchema.min(1).default(20),
 };
