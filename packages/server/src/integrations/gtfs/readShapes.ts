@@ -1,0 +1,25 @@
+import type { Coordinates } from '../../planner/geometry/distance.js';
+import type { FeedReader } from './feedReader.js';
+
+interface ShapePoint extends Coordinates {
+  sequence: number;
+}
+
+export async function readShapes(reader: FeedReader) {
+  const shapes = new Map<string, ShapePoint[]>();
+  await reader.readOptionalRows('shapes.txt', row => {
+    const id = row.readText('shape_id');
+    const { lat, lon } = row.readCoordinates('shape_pt_lat', 'shape_pt_lon');
+    const points = shapes.get(id) ?? [];
+    points.push({ lat, lon, sequence: row.readInteger('shape_pt_sequence') });
+    shapes.set(id, points);
+  });
+
+  for (const points of shapes.values()) {
+    points.sort((left, right) => left.sequence - right.sequence);
+  }
+  return {
+    shapes: [...shapes.values()],
+    shapeIndexes: new Map([...shapes.keys()].map((id, index) => [id, index])),
+  };
+}
