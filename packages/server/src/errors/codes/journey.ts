@@ -4,5 +4,4 @@ export const JOURNEY_ERROR_CODES = [
   'same_origin_and_destination',
   'date_outside_timetable',
   'planner_busy',
-  'planner_unavailable',
 ] as const;

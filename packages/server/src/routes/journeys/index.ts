@@ -16,7 +16,10 @@ export function registerJourneyRoutes(api: Api, _context: AppContext): void {
       },
     },
     () => {
-      throw new UnavailableError('planner_unavailable', 'No city is imported');
+      throw new UnavailableError(
+        'timetable_unavailable',
+        'No city is imported'
+      );
     }
   );
 }

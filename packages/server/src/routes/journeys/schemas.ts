@@ -11,6 +11,7 @@ import {
   latitudeQuerySchema,
   longitudeQuerySchema,
 } from '../commonSchemas.js';
+import { lineSchema } from '../transit/schemas.js';
 
 export const journeyQuerySchema = z.object({
   fromLat: latitudeQuerySchema,
@@ -83,9 +84,7 @@ const busLegSchema = z
   .object({
     mode: z.literal('bus'),
     ...legShape,
-    line: z.string(),
-    lineColor: z.string().nullable(),
-    lineTextColor: z.string().nullable(),
+    line: lineSchema,
     direction: z.string(),
     fromStopId: z.string(),
     toStopId: z.string(),
