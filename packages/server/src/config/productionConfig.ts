@@ -1,10 +1,10 @@
 // Production adds the payment switch's settings and refuses to serve cleartext.
 import type { z } from 'zod';
 import { configSchema } from './config.js';
-import { hyperswitchConfigShape } from './hyperswitchConfig.js';
+import { hyperswitchConfigSchema } from './hyperswitchConfig.js';
 
 export const productionConfigSchema = configSchema
-  .extend(hyperswitchConfigShape)
+  .extend(hyperswitchConfigSchema.shape)
   .refine(config => config.PUBLIC_URL.startsWith('https://'), {
     path: ['PUBLIC_URL'],
     message: 'expected an https URL',

@@ -1,9 +1,9 @@
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
+import { isLoopbackUrl } from '../../helpers/isLoopbackUrl.js';
 import type { Mailer } from './Mailer.js';
 
 const SMTP_TIMEOUT_MS = 15_000;
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 const smtpErrorSchema = z.object({
   code: z.string().optional(),
@@ -24,7 +24,7 @@ export function createSmtpMailer(config: {
 }): Mailer {
   const transport = createTransport({
     url: config.SMTP_URL,
-    requireTLS: !LOOPBACK_HOSTS.includes(new URL(config.SMTP_URL).hostname),
+    requireTLS: !isLoopbackUrl(config.SMTP_URL),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
