@@ -1,0 +1,7 @@
+import { Appearance } from 'react-native';
+import type { SystemAppearance } from '../SystemAppearance';
+
+export const appearance: SystemAppearance = {
+  setColorScheme: scheme =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+};

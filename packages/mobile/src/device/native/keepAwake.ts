@@ -1,0 +1,10 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import type { KeepAwake } from '../KeepAwake';
+
+export const keepAwake: KeepAwake = {
+  setEnabled: isEnabled =>
+    isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
+};

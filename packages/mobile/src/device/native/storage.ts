@@ -1,0 +1,13 @@
+import { createMMKV } from 'react-native-mmkv';
+import type { KeyValueStorage } from '../KeyValueStorage';
+
+export function createStorage(): KeyValueStorage {
+  const mmkv = createMMKV({ id: 'drumo' });
+  return {
+    getItem: key => mmkv.getString(key) ?? null,
+    setItem: (key, value) => mmkv.set(key, value),
+    removeItem(key) {
+      mmkv.remove(key);
+    },
+  };
+}
