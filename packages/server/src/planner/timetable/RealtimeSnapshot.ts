@@ -1,7 +1,7 @@
 // Real-time predictions, resolved against one timetable. Plain data, like the timetable.
 
 export const StopTimeStatus = {
-  /** No prediction: the times are the timetable's. */
+  /** No prediction: the timetable's times, kept in order with the predicted ones. */
   Scheduled: 0,
   Live: 1,
   /** The vehicle does not call here. */
@@ -13,6 +13,8 @@ export interface TripUpdate {
   tripIndex: number;
   serviceDay: number;
   isCancelled: boolean;
+  /** A cancelled run that the operator wants left off departure lists. */
+  isDeleted?: boolean;
   /** Seconds from the start of `serviceDay`; they never decrease along the trip. */
   arrivalSeconds: Int32Array;
   departureSeconds: Int32Array;

@@ -1,9 +1,5 @@
-import KDBush from 'kdbush';
-import {
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-  type Coordinates,
-} from '../geometry/distance.js';
+import type { Coordinates } from '../geometry/distance.js';
+import { PointIndex } from '../geometry/PointIndex.js';
 import type { Timetable } from './Timetable.js';
 
 const DENSITY_RADIUS_METRES = 800;
@@ -28,16 +24,11 @@ function listServedStops({ stops, stopTimes }: Timetable): ServedStop[] {
 }
 
 function findDensestStop(stops: ServedStop[]): Coordinates {
-  const lonScale = Math.cos(stops[0]!.lat * RADIANS_PER_DEGREE);
-  const radiusDegrees = DENSITY_RADIUS_METRES / METRES_PER_DEGREE;
-  const tree = new KDBush(stops.length);
-  for (const stop of stops) tree.add(stop.lon * lonScale, stop.lat);
-  tree.finish();
-
+  const index = new PointIndex(stops);
   const densities = stops.map(stop =>
-    tree
-      .within(stop.lon * lonScale, stop.lat, radiusDegrees)
-      .reduce((sum, index) => sum + stops[index]!.stopTimeCount, 0)
+    index
+      .findNearbyPoints(stop, DENSITY_RADIUS_METRES)
+      .reduce((sum, neighbour) => sum + neighbour.stopTimeCount, 0)
   );
   const { lat, lon } = stops[densities.indexOf(Math.max(...densities))]!;
   return { lat, lon };

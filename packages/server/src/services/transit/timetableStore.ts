@@ -1,4 +1,7 @@
 import { UnavailableError } from '../../errors/ApiError.js';
+import { createStopDirectory } from '../../planner/departures/stopDirectory.js';
+import { PointIndex } from '../../planner/geometry/PointIndex.js';
+import { createTextIndex } from '../../planner/search/textIndex.js';
 import { calculateServiceArea } from '../../planner/timetable/serviceArea.js';
 import type { Timetable } from '../../planner/timetable/Timetable.js';
 import {
@@ -15,7 +18,16 @@ export const TIMETABLE_DATASET: DatasetType<Timetable> = {
 
 /** Adds what a replica derives from a timetable when it loads one. */
 export function indexTimetable(timetable: Timetable) {
-  return { timetable, serviceArea: calculateServiceArea(timetable) };
+  const stopDirectory = createStopDirectory(timetable);
+  return {
+    timetable,
+    stopDirectory,
+    stopPointIndex: new PointIndex(stopDirectory.entries),
+    stopTextIndex: createTextIndex(stopDirectory.entries, ({ name }) => ({
+      name,
+    })),
+    serviceArea: calculateServiceArea(timetable),
+  };
 }
 
 export type IndexedTimetable = ReturnType<typeof indexTimetable>;

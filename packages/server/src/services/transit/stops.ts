@@ -1,0 +1,67 @@
+import { NotFoundError } from '../../errors/ApiError.js';
+import type { StopEntry } from '../../planner/departures/stopDirectory.js';
+import {
+  calculateDistanceMetres,
+  type Coordinates,
+} from '../../planner/geometry/distance.js';
+import {
+  requireTimetable,
+  type IndexedTimetable,
+  type TimetableStore,
+} from './timetableStore.js';
+
+const NEARBY_RADIUS_METRES = 2000;
+const MAX_RESULT_COUNT = 20;
+
+export function getStop(store: TimetableStore, stopId: string): StopEntry {
+  const stop =
+    requireTimetable(store).stopDirectory.entriesByStopId.get(stopId);
+  if (!stop) {
+    throw new NotFoundError(
+      'stop_not_found',
+      `stopId ${stopId} is not in the timetable`
+    );
+  }
+  return stop;
+}
+
+function findNearbyStops(indexed: IndexedTimetable, position: Coordinates) {
+  return indexed.stopPointIndex
+    .findNearbyPoints(position, NEARBY_RADIUS_METRES)
+    .map(stop => ({ stop, metres: calculateDistanceMetres(position, stop) }))
+    .filter(({ metres }) => metres <= NEARBY_RADIUS_METRES)
+    .sort((left, right) => left.metres - right.metres)
+    .map(({ stop }) => stop);
+}
+
+/** Among equal matches the nearest comes first, or the busiest without a position. */
+function searchStops(
+  indexed: IndexedTimetable,
+  query: string,
+  position?: Coordinates
+) {
+  const getRank = (stop: StopEntry) =>
+    position ? calculateDistanceMetres(position, stop) : -stop.departureCount;
+  return indexed.stopTextIndex
+    .searchItems(query)
+    .sort(
+      (left, right) =>
+        right.score - left.score || getRank(left.item) - getRank(right.item)
+    )
+    .map(({ item }) => item);
+}
+
+/** Returns the stops that match `query`, or without one the stops near the position. */
+export function listStops(
+  store: TimetableStore,
+  { query = '', lat, lon }: Partial<Coordinates> & { query?: string }
+): StopEntry[] {
+  const indexed = requireTimetable(store);
+  const position =
+    lat === undefined || lon === undefined ? undefined : { lat, lon };
+  const stops =
+    position && !query
+      ? findNearbyStops(indexed, position)
+      : searchStops(indexed, query, position);
+  return stops.slice(0, MAX_RESULT_COUNT);
+}
