@@ -4,6 +4,7 @@ import {
   BikeRefusalError,
   type BikeOperator,
   type Booking,
+  type RideReport,
 } from './BikeOperator.js';
 import { sendTompRequest } from './tompClient.js';
 import { bookingSchema, parseLeg, TOMP_CALLBACK_PATH } from './tompSchemas.js';
@@ -16,6 +17,13 @@ interface LegEvent {
   asset?: { id: string; stationId: string };
 }
 
+/** The states of a ride in which each event has nothing left to do. */
+const RESULT_STATES: Record<LegEvent['event'], RideReport['state'][]> = {
+  SET_IN_USE: ['riding', 'ended'],
+  FINISH: ['ended', 'cancelled'],
+  CANCEL: ['ended', 'cancelled'],
+};
+
 function getLegPath({ legId }: Booking): string {
   return `/legs/${encodeURIComponent(legId)}`;
 }
@@ -25,11 +33,19 @@ export function createTompOperator(config: Config): BikeOperator {
     return parseLeg(await sendTompRequest(config, getLegPath(booking)));
   }
 
-  /** The contract allows the leg or 204 as the response. */
-  async function sendLegEvent(booking: Booking, event: LegEvent) {
-    const path = `${getLegPath(booking)}/events`;
-    const leg = await sendTompRequest(config, path, event);
-    return leg ? parseLeg(leg) : getRideReport(booking);
+  async function sendLegEvent(booking: Booking, legEvent: LegEvent) {
+    try {
+      const path = `${getLegPath(booking)}/events`;
+      const leg = await sendTompRequest(config, path, legEvent);
+      // The contract allows the leg or 204 as the response.
+      return leg ? parseLeg(leg) : await getRideReport(booking);
+    } catch (error) {
+      if (!(error instanceof BikeRefusalError)) throw error;
+      // An operator may refuse an event because it has already taken effect.
+      const report = await getRideReport(booking);
+      if (RESULT_STATES[legEvent.event].includes(report.state)) return report;
+      throw error;
+    }
   }
 
   /** Returns false when the booking's state does not allow `operation`. */

@@ -1,5 +1,5 @@
 import type { Config } from '../../config/config.js';
-import { MINUTE_MS } from '../../helpers/time.js';
+import { SECOND_MS } from '../../helpers/time.js';
 
 export interface BikeTariff {
   unlockFeeMinor: number;
@@ -13,9 +13,10 @@ export function getBikeTariff(config: Config): BikeTariff {
   };
 }
 
-/** The first minute starts when the bike unlocks, so the result is at least 1. */
+/** Counts whole seconds, as the rider's timer does. The first minute starts at 0:00. */
 export function countStartedMinutes(durationMs: number): number {
-  return Math.max(1, Math.ceil(durationMs / MINUTE_MS));
+  const durationSeconds = Math.floor(durationMs / SECOND_MS);
+  return Math.max(1, Math.ceil(durationSeconds / 60));
 }
 
 /** Returns the cost in bani. Each started minute is billed in full. */

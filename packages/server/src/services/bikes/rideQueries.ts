@@ -3,15 +3,20 @@ import type { BikeRideChanges, BikeRideRow } from '../../db/tables/bike.js';
 import { NotFoundError } from '../../errors/ApiError.js';
 
 const PAGE_SIZE = 20;
+const OPEN_STATUSES: BikeRideRow['status'][] = ['unlocking', 'riding'];
 
 type OptionalRide = Promise<BikeRideRow | undefined>;
+
+export function isRideOpen(ride: BikeRideRow): boolean {
+  return OPEN_STATUSES.includes(ride.status);
+}
 
 export function selectRides(database: Database) {
   return database.selectFrom('bikeRides').selectAll();
 }
 
 export function selectOpenRides(database: Database) {
-  return selectRides(database).where('status', 'in', ['unlocking', 'riding']);
+  return selectRides(database).where('status', 'in', OPEN_STATUSES);
 }
 
 function selectUserRides(database: Database, userId: string) {
