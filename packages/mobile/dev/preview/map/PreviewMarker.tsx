@@ -9,17 +9,11 @@ interface PreviewMarkerProps {
   marker: MapMarker;
 }
 
-function createAnchor(): Marker {
-  const element = document.createElement('div');
-  // Without these, MapLibre announces every marker as a "Map marker" button.
-  element.role = 'presentation';
-  element.ariaLabel = '';
-  return new Marker({ element });
-}
-
 export function PreviewMarker({ map, marker }: PreviewMarkerProps) {
   const { position, zIndex = 0, accessibilityLabel, onPress } = marker;
-  const [anchor] = useState(createAnchor);
+  const [anchor] = useState(
+    () => new Marker({ element: document.createElement('div') })
+  );
 
   useEffect(() => {
     anchor.setLngLat([position.lon, position.lat]);

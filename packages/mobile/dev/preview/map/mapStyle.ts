@@ -1,4 +1,5 @@
 // The whole map as one MapLibre style, which MapLibre applies as a difference.
+import type { Feature } from 'geojson';
 import type {
   GeoJSONSourceSpecification,
   LayerSpecification,
@@ -47,7 +48,7 @@ export function toLngLat(point: MapPoint): [number, number] {
   return [point.lon, point.lat];
 }
 
-function toPolygonFeature(polygon: MapPolygon): GeoJSON.Feature {
+function toPolygonFeature(polygon: MapPolygon): Feature {
   const rings = [polygon.outline, ...(polygon.holes ?? [])];
   return {
     type: 'Feature',
@@ -63,10 +64,7 @@ function toPolygonFeature(polygon: MapPolygon): GeoJSON.Feature {
   };
 }
 
-function toLineFeature({
-  points,
-  ...properties
-}: MapPolyline): GeoJSON.Feature {
+function toLineFeature({ points, ...properties }: MapPolyline): Feature {
   return {
     type: 'Feature',
     properties,
