@@ -1,10 +1,8 @@
-import KDBush from 'kdbush';
 import {
   calculateDistanceMetres,
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
   type Coordinates,
 } from '../geometry/distance.js';
+import type { PointIndex } from '../geometry/PointIndex.js';
 
 export function findNearest<Item extends Coordinates>(
   items: readonly Item[],
@@ -23,23 +21,13 @@ export function findNearest<Item extends Coordinates>(
   return nearestItem;
 }
 
-/** Returns `findNearest` for `items`, backed by a spatial index. */
-export function createNearestFinder<Item extends Coordinates>(
-  items: readonly Item[]
-) {
-  const tree = new KDBush(items.length);
-  for (const item of items) tree.add(item.lon, item.lat);
-  tree.finish();
-
-  return (origin: Coordinates, maxDistanceMetres: number) => {
-    const metresPerLongitudeDegree =
-      METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
-    const radiusDegrees = maxDistanceMetres / metresPerLongitudeDegree;
-    const candidates = tree
-      .within(origin.lon, origin.lat, radiusDegrees)
-      .map(index => items[index]!);
-    return findNearest(candidates, origin, maxDistanceMetres);
-  };
+export function findNearestInIndex<Item extends Coordinates>(
+  index: PointIndex<Item>,
+  origin: Coordinates,
+  maxDistanceMetres: number
+): Item | undefined {
+  const candidates = index.findNearbyPoints(origin, maxDistanceMetres);
+  return findNearest(candidates, origin, maxDistanceMetres);
 }
 
 /** `points` must not be empty. */

@@ -1,12 +1,16 @@
-import type { BackgroundService, ServiceContext } from '../context.js';
+import {
+  buildPlaceIndex,
+  type PlaceIndex,
+} from '../../planner/places/placeIndex.js';
+import {
+  createDatasetStore,
+  type DatasetStore,
+} from '../city/createDatasetStore.js';
+import type { ServiceContext } from '../context.js';
+import { PLACES_DATASET } from './placesDataset.js';
 
-export type PlaceStore = BackgroundService;
+export type PlaceStore = DatasetStore<PlaceIndex>;
 
-export function createPlaceStore<Context extends ServiceContext>(
-  _context: Context
-): PlaceStore {
-  return {
-    startService: () => Promise.resolve(),
-    stopService: () => Promise.resolve(),
-  };
+export function createPlaceStore(context: ServiceContext): PlaceStore {
+  return createDatasetStore(context, PLACES_DATASET, buildPlaceIndex);
 }
