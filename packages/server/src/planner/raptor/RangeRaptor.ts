@@ -1,0 +1,113 @@
+// rRAPTOR: one RAPTOR run per departure, latest first, on labels that are kept
+// between the runs. A run therefore explores only what leaving earlier improves.
+import { extractPath } from './extractPath.js';
+import { listDepartures } from './listDepartures.js';
+import type { Network } from './Network.js';
+import { relaxTransfers } from './relaxTransfers.js';
+import { createRounds, UNREACHED, type Round } from './Round.js';
+import { RouteQueue } from './RouteQueue.js';
+import { scanRoute } from './scanRoute.js';
+import type { TransitPath, TransitQuery } from './TransitQuery.js';
+
+export const MAX_RIDE_COUNT = 5;
+
+/** Owns the labels, and reuses their memory from one search to the next. */
+export class RangeRaptor {
+  private readonly rounds: Round[];
+  private readonly queue: RouteQueue;
+  /** Includes the penalty. UNREACHED for a stop without an egress link. */
+  private readonly egressSeconds: Int32Array;
+  private paths: TransitPath[] = [];
+
+  constructor(private readonly network: Network) {
+    this.rounds = createRounds(network.stopCount, MAX_RIDE_COUNT);
+    this.queue = new RouteQueue(network);
+    this.egressSeconds = new Int32Array(network.stopCount);
+  }
+
+  /**
+   * Returns a path for every Pareto-optimal combination of departure, arrival
+   * and ride count. Of two paths that leave together, one may beat the other.
+   */
+  findPaths(query: TransitQuery): TransitPath[] {
+    this.resetSearch(query);
+
+    // The first run stands for all departures from the end of the window on.
+    const windowEnd = query.time + query.windowSeconds;
+    for (const { stop, seconds } of query.accessLinks) {
+      this.markOrigin(stop, windowEnd + seconds);
+    }
+    this.runRounds();
+
+    for (const { stop, boardTime } of listDepartures(this.network, query)) {
+      this.markOrigin(stop, boardTime);
+      this.runRounds();
+    }
+    return this.paths;
+  }
+
+  private resetSearch({ egressLinks, time, horizonSeconds }: TransitQuery) {
+    this.paths = [];
+    for (const round of this.rounds)
+      round.resetLabels(time + horizonSeconds + 1);
+    this.egressSeconds.fill(UNREACHED);
+    for (const { stop, seconds, penaltySeconds } of egressLinks) {
+      this.egressSeconds[stop] = seconds + penaltySeconds;
+    }
+  }
+
+  private markOrigin(stop: number, boardTime: number): void {
+    const round = this.rounds[0]!;
+    if (boardTime >= round.boardTimes[stop]!) return;
+    round.improveBoardTime(stop, boardTime);
+    round.markedStops.add(stop);
+  }
+
+  private runRounds(): void {
+    for (let rideCount = 1; rideCount <= MAX_RIDE_COUNT; rideCount++) {
+      const previous = this.rounds[rideCount - 1]!;
+      const round = this.rounds[rideCount]!;
+      if (previous.markedStops.size === 0) break;
+
+      this.queue.collectRoutes(previous.markedStops);
+      this.scanQueuedRoutes(previous, round);
+      this.reachDestination(rideCount);
+      if (round.next) relaxTransfers(this.network.transfers, round);
+    }
+    this.rounds[0]!.markedStops.clear();
+  }
+
+  private scanQueuedRoutes(previous: Round, round: Round): void {
+    const { routeIndexes, firstPositions } = this.queue;
+    round.alightedStops.clear();
+    for (let index = 0; index < routeIndexes.size; index++) {
+      const routeIndex = routeIndexes.members[index]!;
+      const route = this.network.routes[routeIndex]!;
+      scanRoute(
+        route,
+        routeIndex,
+        firstPositions[routeIndex]!,
+        previous,
+        round
+      );
+    }
+  }
+
+  /** Records a path if the round improves the arrival at the destination. */
+  private reachDestination(rideCount: number): void {
+    const round = this.rounds[rideCount]!;
+    let lastStop: number | undefined;
+    for (let index = 0; index < round.alightedStops.size; index++) {
+      const stop = round.alightedStops.members[index]!;
+      const time = round.alightTimes[stop]! + this.egressSeconds[stop]!;
+      if (time < round.destinationTime) {
+        round.improveDestinationTime(time);
+        lastStop = stop;
+      }
+    }
+    if (lastStop === undefined) return;
+    this.paths.push(
+      extractPath(this.network, this.rounds, rideCount, lastStop)
+    );
+  }
+}

@@ -1,0 +1,35 @@
+import type { TripRun } from './Network.js';
+
+/** The way between a stop and the origin (access) or the destination (egress). */
+export interface StopLink {
+  stop: number;
+  seconds: number;
+  /** Counts as extra duration when paths are compared, but takes no time. */
+  penaltySeconds: number;
+}
+
+export interface TransitQuery {
+  /** Each list has at most one link per stop. */
+  accessLinks: StopLink[];
+  egressLinks: StopLink[];
+  /** The earliest departure from the origin. */
+  time: number;
+  /** The range of departures to search. With 0 it is an earliest-arrival query. */
+  windowSeconds: number;
+  /** Paths that end longer than this after `time` are not searched. */
+  horizonSeconds: number;
+}
+
+/** The part of a path on one vehicle. Positions index the trip's stop times. */
+export interface Ride {
+  run: TripRun;
+  boardPosition: number;
+  boardStop: number;
+  boardTime: number;
+  alightPosition: number;
+  alightStop: number;
+  alightTime: number;
+}
+
+/** One or more rides, with a transfer between each two. */
+export type TransitPath = Ride[];
