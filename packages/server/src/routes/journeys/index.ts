@@ -1,10 +1,10 @@
 import type { AppContext } from '../../appContext.js';
-import { UnavailableError } from '../../errors/ApiError.js';
+import { listJourneys } from '../../services/journeys/listJourneys.js';
 import type { Api } from '../Api.js';
 import { createListSchema } from '../commonSchemas.js';
 import { journeyQuerySchema, journeySchema } from './schemas.js';
 
-export function registerJourneyRoutes(api: Api, _context: AppContext): void {
+export function registerJourneyRoutes(api: Api, context: AppContext): void {
   api.get(
     '/journeys',
     {
@@ -15,11 +15,14 @@ export function registerJourneyRoutes(api: Api, _context: AppContext): void {
         response: { 200: createListSchema(journeySchema) },
       },
     },
-    () => {
-      throw new UnavailableError(
-        'timetable_unavailable',
-        'No city is imported'
-      );
-    }
+    async ({ query }) => ({
+      items: await listJourneys(context, {
+        from: { lat: query.fromLat, lon: query.fromLon },
+        to: { lat: query.toLat, lon: query.toLon },
+        time: query.time ?? context.clock.getCurrentTime(),
+        arriveBy: query.arriveBy,
+        modes: query.modes,
+      }),
+    })
   );
 }

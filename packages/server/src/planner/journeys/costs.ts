@@ -1,0 +1,50 @@
+// The generalised cost of a journey: its duration as riders perceive it, in seconds.
+import { getDuration, type Itinerary, type Segment } from './Itinerary.js';
+import type { JourneySearch } from './JourneySearch.js';
+
+/** The extra cost of a second of effort, on top of the second itself. */
+const EFFORT_WEIGHTS = { walk: 0.8, bike: 0.4 };
+/** Waiting at the origin, or arriving early, costs less than travelling. */
+const IDLE_WEIGHT = 0.6;
+const TRANSFER_PENALTY_SECONDS = 4 * 60;
+/** Stands for the fee, and for the risk that the last bike or dock is taken. */
+const RENTAL_PENALTY_SECONDS = 2 * 60;
+
+export type RequestedTime = Pick<JourneySearch, 'time' | 'arriveBy'>;
+
+export function calculateEffortPenalty(segments: Segment[]): number {
+  let penalty = 0;
+  for (const segment of segments) {
+    if (segment.mode === 'bus') continue;
+    penalty += segment.seconds * EFFORT_WEIGHTS[segment.mode];
+    if (segment.mode === 'bike') penalty += RENTAL_PENALTY_SECONDS;
+  }
+  return Math.round(penalty);
+}
+
+/** Returns the time from the requested departure, or to the requested arrival. */
+export function getIdleSeconds(
+  itinerary: Itinerary,
+  { time, arriveBy }: RequestedTime
+): number {
+  return arriveBy ? time - itinerary.arrival : itinerary.departure - time;
+}
+
+/** Returns the cost of the travel itself, whenever it takes place. */
+export function calculateTravelCost(itinerary: Itinerary): number {
+  return (
+    getDuration(itinerary) +
+    calculateEffortPenalty(itinerary.segments) +
+    itinerary.transferCount * TRANSFER_PENALTY_SECONDS
+  );
+}
+
+export function calculateTotalCost(
+  itinerary: Itinerary,
+  requestedTime: RequestedTime
+): number {
+  return (
+    calculateTravelCost(itinerary) +
+    getIdleSeconds(itinerary, requestedTime) * IDLE_WEIGHT
+  );
+}
