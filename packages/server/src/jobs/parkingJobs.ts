@@ -1,3 +1,11 @@
-import type { Job } from './defineJob.js';
+import { endExpiredSessions } from '../services/parking/sessionQueries.js';
+import { defineScheduledJob, EVERY_MINUTE } from './defineJob.js';
 
-export const parkingJobs: Job[] = [];
+export const parkingJobs = [
+  defineScheduledJob(
+    'end_expired_parking_sessions',
+    EVERY_MINUTE,
+    ({ database, clock }) =>
+      endExpiredSessions(database, clock.getCurrentTime())
+  ),
+];
