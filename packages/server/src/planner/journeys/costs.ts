@@ -6,9 +6,10 @@ import type { JourneySearch } from './JourneySearch.js';
 const EFFORT_WEIGHTS = { walk: 0.8, bike: 0.4 };
 /** Waiting at the origin, or arriving early, costs less than travelling. */
 const IDLE_WEIGHT = 0.6;
-const TRANSFER_PENALTY_SECONDS = 4 * 60;
+const TRANSFER_PENALTY_SECONDS = 5 * 60;
 /** Stands for the fee, and for the risk that the last bike or dock is taken. */
 const RENTAL_PENALTY_SECONDS = 2 * 60;
+const COST_TOLERANCE = { factor: 1.2, seconds: 8 * 60 };
 
 export type RequestedTime = Pick<JourneySearch, 'time' | 'arriveBy'>;
 
@@ -47,4 +48,9 @@ export function calculateTotalCost(
     calculateTravelCost(itinerary) +
     getIdleSeconds(itinerary, requestedTime) * IDLE_WEIGHT
   );
+}
+
+/** Returns whether `cost` is near enough to `bestCost` to be worth showing beside it. */
+export function isComparableCost(cost: number, bestCost: number): boolean {
+  return cost <= bestCost * COST_TOLERANCE.factor + COST_TOLERANCE.seconds;
 }

@@ -5,19 +5,28 @@ import {
   type Itinerary,
 } from './Itinerary.js';
 
+/** What an extra transfer must gain, in time or in walking, to be worth making. */
+const MIN_GAIN_PER_TRANSFER = { seconds: 2 * 60, metres: 200 };
+
 function isNoWorse(itinerary: Itinerary, other: Itinerary): boolean {
+  const savedTransferCount = other.transferCount - itinerary.transferCount;
+  const marginSeconds = savedTransferCount * MIN_GAIN_PER_TRANSFER.seconds;
+  const marginMetres = savedTransferCount * MIN_GAIN_PER_TRANSFER.metres;
   return (
-    itinerary.modes === other.modes &&
-    itinerary.departure >= other.departure &&
-    itinerary.arrival <= other.arrival &&
-    itinerary.transferCount <= other.transferCount &&
-    itinerary.walking.metres <= other.walking.metres
+    savedTransferCount >= 0 &&
+    itinerary.departure >= other.departure - marginSeconds &&
+    itinerary.arrival <= other.arrival + marginSeconds &&
+    itinerary.walking.metres <= other.walking.metres + marginMetres
   );
 }
 
-/** Pareto dominance among itineraries that use the same modes. */
+/** Pareto dominance on departure, arrival, transfers and walking, within the same modes. */
 export function isDominatedBy(itinerary: Itinerary, other: Itinerary): boolean {
-  return isNoWorse(other, itinerary) && !isNoWorse(itinerary, other);
+  return (
+    itinerary.modes === other.modes &&
+    isNoWorse(other, itinerary) &&
+    !isNoWorse(itinerary, other)
+  );
 }
 
 function findLongestRide({ segments }: Itinerary): BusSegment | undefined {

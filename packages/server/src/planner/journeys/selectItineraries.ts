@@ -1,70 +1,79 @@
 // Reduces the candidates to the few that a local would consider.
 import {
   calculateTotalCost,
-  calculateTravelCost,
   getIdleSeconds,
+  isComparableCost,
 } from './costs.js';
-import {
-  getDuration,
-  type Itinerary,
-  type ModeCombination,
-} from './Itinerary.js';
-import {
-  hasSameLines,
-  isDominatedBy,
-  isVariantOf,
-} from './itineraryRelations.js';
+import { getDuration, type Itinerary } from './Itinerary.js';
+import { isDominatedBy } from './itineraryRelations.js';
 import type { JourneySearch } from './JourneySearch.js';
+import { selectBusItineraries } from './selectBusItineraries.js';
 
 const MAX_JOURNEY_COUNT = 5;
-/** Later departures on the same lines fill the list up to this many bus journeys. */
-const MIN_BUS_JOURNEY_COUNT = 3;
 /** A walk of at most this duration is offered whatever else there is. */
-const SHORT_WALK_SECONDS = 30 * 60;
-/** An alternative may cost this much more than the best journey of its kind. */
-const COST_TOLERANCE = { factor: 1.25, seconds: 8 * 60 };
+const ALWAYS_OFFERED_WALK_SECONDS = 30 * 60;
+/** Against a walk of at most this duration, the wait for a bus counts too. */
+const SHORT_WALK_SECONDS = 20 * 60;
 /** A vehicle is worth taking only if it leaves at most this share of the direct walk. */
 const MAX_WALKING_SHARE = 0.7;
 
-function isWithinTolerance(cost: number, bestCost: number): boolean {
-  return cost <= bestCost * COST_TOLERANCE.factor + COST_TOLERANCE.seconds;
+/** A missing itinerary costs more than any other. */
+function getCost(search: JourneySearch, itinerary: Itinerary | undefined) {
+  return itinerary ? calculateTotalCost(itinerary, search) : Infinity;
+}
+
+function sortByCost(search: JourneySearch, itineraries: Itinerary[]) {
+  return itineraries.toSorted(
+    (left, right) => getCost(search, left) - getCost(search, right)
+  );
 }
 
 function isBetterThanWalking(
+  search: JourneySearch,
   itinerary: Itinerary,
-  walk: Itinerary,
-  search: JourneySearch
+  walk: Itinerary
 ) {
-  if (itinerary.walking.metres > walk.walking.metres * MAX_WALKING_SHARE)
-    return false;
-  // Nobody who is willing to walk waits for a bus that arrives after a short walk would.
   const countsWait =
-    search.modes.includes('walk') &&
-    getDuration(walk) <= SHORT_WALK_SECONDS / 2;
+    search.modes.includes('walk') && getDuration(walk) <= SHORT_WALK_SECONDS;
   const waitSeconds = countsWait ? getIdleSeconds(itinerary, search) : 0;
-  return waitSeconds + getDuration(itinerary) < getDuration(walk);
+  return (
+    waitSeconds + getDuration(itinerary) < getDuration(walk) &&
+    itinerary.walking.metres <= walk.walking.metres * MAX_WALKING_SHARE
+  );
 }
 
-/** `ranked` holds bus-only itineraries, best first. */
-function selectBusItineraries(ranked: Itinerary[]): Itinerary[] {
-  const [best] = ranked;
-  if (!best) return [];
-  const selected = [best];
-  const alternatives = ranked.filter(itinerary =>
-    isWithinTolerance(calculateTravelCost(itinerary), calculateTravelCost(best))
+/** A long walk is measured against the bus, as not everyone can cycle. */
+function shouldOfferWalk(
+  search: JourneySearch,
+  walk: Itinerary,
+  bus: Itinerary | undefined
+) {
+  return (
+    search.modes.includes('walk') &&
+    (getDuration(walk) <= ALWAYS_OFFERED_WALK_SECONDS ||
+      isComparableCost(getCost(search, walk), getCost(search, bus)))
   );
-  const isNew = (itinerary: Itinerary) =>
-    !selected.some(other => isVariantOf(itinerary, other));
+}
 
-  for (const itinerary of alternatives) {
-    const hasNewLines = !selected.some(other => hasSameLines(itinerary, other));
-    if (hasNewLines && isNew(itinerary)) selected.push(itinerary);
-  }
-  for (const itinerary of alternatives) {
-    const hasRoom = selected.length < MIN_BUS_JOURNEY_COUNT;
-    if (hasRoom && isNew(itinerary)) selected.push(itinerary);
-  }
-  return selected;
+/** Lists the best of each combination of modes before any second bus journey. */
+function listByPriority(
+  search: JourneySearch,
+  ranked: Itinerary[],
+  walk: Itinerary | undefined
+): Itinerary[] {
+  const [bus, ...otherBuses] = selectBusItineraries(
+    ranked.filter(item => item.modes === 'bus'),
+    search
+  );
+  const bike = ranked.find(item => item.modes === 'bike');
+  // Two fares are worth paying only for the best journey of all.
+  const bikeAndBus =
+    ranked[0]?.modes === 'bike_and_bus' ? ranked[0] : undefined;
+  const offeredWalk =
+    walk && shouldOfferWalk(search, walk, bus) ? walk : undefined;
+  return [bus, bike, bikeAndBus, offeredWalk, ...otherBuses].filter(
+    item => item !== undefined
+  );
 }
 
 /** Returns the best itinerary first, and then the others by time. */
@@ -73,39 +82,19 @@ export function selectItineraries(
   candidates: Itinerary[],
   walk: Itinerary | undefined
 ): Itinerary[] {
-  const getCost = (itinerary: Itinerary | undefined) =>
-    itinerary ? calculateTotalCost(itinerary, search) : Infinity;
-  const compareCosts = (left: Itinerary, right: Itinerary) =>
-    getCost(left) - getCost(right);
+  const useful = candidates.filter(
+    item => !walk || isBetterThanWalking(search, item, walk)
+  );
+  const ranked = sortByCost(
+    search,
+    useful.filter(item => !useful.some(other => isDominatedBy(item, other)))
+  );
+  const selected = listByPriority(search, ranked, walk).slice(
+    0,
+    MAX_JOURNEY_COUNT
+  );
 
-  const ranked = candidates
-    .filter(item => !walk || isBetterThanWalking(item, walk, search))
-    .filter(item => !candidates.some(other => isDominatedBy(item, other)))
-    .sort(compareCosts);
-  const listByModes = (modes: ModeCombination) =>
-    ranked.filter(item => item.modes === modes);
-
-  const [bus, ...otherBuses] = selectBusItineraries(listByModes('bus'));
-  const [bike] = listByModes('bike');
-  const [bikeAndBus] = listByModes('bike_and_bus');
-  const offersBikeAndBus =
-    getCost(bikeAndBus) < Math.min(getCost(bus), getCost(bike));
-  const offersWalk =
-    walk &&
-    search.modes.includes('walk') &&
-    (getDuration(walk) <= SHORT_WALK_SECONDS ||
-      isWithinTolerance(getCost(walk), getCost(ranked[0])));
-
-  const [best, ...others] = [
-    bus,
-    bike,
-    offersBikeAndBus ? bikeAndBus : undefined,
-    offersWalk ? walk : undefined,
-    ...otherBuses,
-  ]
-    .filter(item => item !== undefined)
-    .slice(0, MAX_JOURNEY_COUNT)
-    .sort(compareCosts);
+  const [best, ...others] = sortByCost(search, selected);
   others.sort((left, right) =>
     search.arriveBy
       ? right.departure - left.departure

@@ -11,7 +11,9 @@ import {
   type StreetStep,
 } from './StreetStep.js';
 
-const MIN_STEP_METRES = 30;
+const MIN_NAMED_STEP_METRES = 30;
+/** Longer than a crossing or a passage through a roundabout. */
+const MIN_UNNAMED_STEP_METRES = 55;
 /** Bearings are taken over this distance, so that a kerb's curve is no turn. */
 const BEARING_SAMPLE_METRES = 30;
 const SLIGHT_TURN_DEGREES = 25;
@@ -48,9 +50,12 @@ function isSameWay(previous: PathSection, next: PathSection): boolean {
   );
 }
 
-/** Steps always get an instruction, as not everyone can take them. */
+/** A staircase always gets an instruction, as not everyone can take it. */
 function isNegligible(section: PathSection): boolean {
-  return section.metres < MIN_STEP_METRES && section.wayKind !== 'steps';
+  const minMetres = section.streetName
+    ? MIN_NAMED_STEP_METRES
+    : MIN_UNNAMED_STEP_METRES;
+  return section.metres < minMetres && section.wayKind !== 'steps';
 }
 
 function mergeSections(
