@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+import { useServices } from './useServices';
+
+export function useIsOnline(): boolean {
+  const { connectivity } = useServices().device;
+  return useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
+}

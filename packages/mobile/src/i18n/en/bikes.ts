@@ -1,0 +1,3 @@
+export const bikes = {} as const;
+
+export const bikesErrors = {} as const;

@@ -1,0 +1,3 @@
+export const departures = {} as const;
+
+export const departuresErrors = {} as const;

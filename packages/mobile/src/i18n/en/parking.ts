@@ -1,0 +1,3 @@
+export const parking = {} as const;
+
+export const parkingErrors = {} as const;

@@ -1,0 +1,3 @@
+export const plan = {} as const;
+
+export const planErrors = {} as const;

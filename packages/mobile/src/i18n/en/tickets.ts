@@ -1,0 +1,3 @@
+export const tickets = {} as const;
+
+export const ticketsErrors = {} as const;

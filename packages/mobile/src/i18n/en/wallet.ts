@@ -1,0 +1,3 @@
+export const wallet = {} as const;
+
+export const walletErrors = {} as const;

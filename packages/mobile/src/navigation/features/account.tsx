@@ -1,0 +1,6 @@
+export function AccountBackground() {
+  return null;
+}
+
+export const accountScreens = <></>;
+export const pendingDeletionScreens = <></>;

@@ -1,0 +1,6 @@
+export function AuthBackground() {
+  return null;
+}
+
+export const guestScreens = <></>;
+export const emailLinkScreens = <></>;

@@ -1,0 +1,9 @@
+export function DeparturesTab() {
+  return null;
+}
+
+export function DeparturesBackground() {
+  return null;
+}
+
+export const departuresScreens = <></>;

@@ -1,0 +1,9 @@
+export function ParkingTab() {
+  return null;
+}
+
+export function ParkingBackground() {
+  return null;
+}
+
+export const parkingScreens = <></>;

@@ -1,0 +1,5 @@
+export function PlanTab() {
+  return null;
+}
+
+export const planScreens = <></>;

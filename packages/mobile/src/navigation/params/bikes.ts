@@ -1,0 +1,5 @@
+export type BikesTabParams = { stationId?: string } | undefined;
+
+export type BikesStackParams = {
+  RideSummary: { rideId: string };
+};

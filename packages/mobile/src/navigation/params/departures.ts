@@ -1,0 +1,3 @@
+export type DeparturesStackParams = {
+  StopDetail: { stopId: string };
+};

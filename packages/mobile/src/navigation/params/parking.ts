@@ -1,0 +1,3 @@
+export type ParkingTabParams = { sessionId?: string } | undefined;
+
+export type ParkingStackParams = Record<never, never>;

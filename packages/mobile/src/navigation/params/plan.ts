@@ -1,0 +1,1 @@
+export type PlanStackParams = Record<never, never>;

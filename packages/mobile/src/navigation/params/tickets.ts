@@ -1,0 +1,5 @@
+export type TicketsStackParams = {
+  TicketPurchase: { productId?: string; quantity?: number } | undefined;
+  TicketView: { ticketId: string };
+  SubscriptionView: { subscriptionId: string };
+};

@@ -1,0 +1,5 @@
+export type WalletStackParams = {
+  PaymentMethods: undefined;
+  Receipts: undefined;
+  Receipt: { orderId: string };
+};

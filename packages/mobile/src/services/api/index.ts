@@ -1,0 +1,2 @@
+export * from './ApiError';
+export type { ApiClient } from './createApiClient';
