@@ -76,7 +76,7 @@ await runCommand(async () => {
     createTransitModule(city),
     createStreetsModule(city),
     createMapModule(city),
-    createBikesModule(city),
+    createBikesModule(),
     createParkingModule(city),
   ];
   for (const module of modules) await module.seedData?.(context);

@@ -45,3 +45,7 @@ export class TooManyRequestsError extends ApiError {
 export class UnavailableError extends ApiError {
   readonly status = 503;
 }
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}

@@ -3,6 +3,7 @@ import {
   SEND_EMAIL_LINK_JOB,
   sendEmailLink,
 } from '../services/auth/emailLinks.js';
+import { eraseDueUsers } from '../services/deletion/erasure.js';
 import { SEND_MAIL_JOB, sendQueuedMail } from '../services/mail/mailQueue.js';
 import { defineJob, defineScheduledJob, EVERY_HOUR } from './defineJob.js';
 
@@ -14,4 +15,5 @@ export const accountJobs = [
     EVERY_HOUR,
     deleteExpiredCredentials
   ),
+  defineScheduledJob('erase_due_users', EVERY_HOUR, eraseDueUsers),
 ];

@@ -9,7 +9,7 @@ import { changePassword } from '../../services/auth/passwords.js';
 import {
   describeUser,
   getUser,
-  updateProfile,
+  updateUser,
 } from '../../services/users/profile.js';
 import type { Api } from '../Api.js';
 import { emptyResponseSchema, languageSchema } from '../commonSchemas.js';
@@ -66,7 +66,7 @@ export function registerMeRoutes(api: Api, context: AppContext): void {
       },
     },
     async ({ rider, body }) =>
-      describeUser(await updateProfile(context.database, rider.userId, body))
+      describeUser(await updateUser(context.database, rider.userId, body))
   );
 
   api.put(

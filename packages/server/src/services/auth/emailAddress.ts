@@ -6,6 +6,7 @@ import { ConflictError } from '../../errors/ApiError.js';
 import { buildEmailChangedMail } from '../../views/mails/accountMails.js';
 import type { ServiceContext } from '../context.js';
 import { queueMail } from '../mail/mailQueue.js';
+import { updateUser } from '../users/profile.js';
 import { lockActiveUser } from '../users/userLocks.js';
 import {
   consumeEmailLink,
@@ -37,12 +38,9 @@ export async function requestEmailChange(
   await countAttempt(context, 'confirm_email', rider.userId);
   return context.database.transaction().execute(async transaction => {
     const current = await lockActiveUser(transaction, rider.userId);
-    const user = await transaction
-      .updateTable('users')
-      .set({ pendingEmail: email === current.email ? null : email })
-      .where('id', '=', rider.userId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const user = await updateUser(transaction, rider.userId, {
+      pendingEmail: email === current.email ? null : email,
+    });
     await queueConfirmation(transaction, user, context.clock.getCurrentTime());
     return user;
   });
@@ -65,11 +63,7 @@ async function replaceEmail(
   email: string
 ) {
   try {
-    await transaction
-      .updateTable('users')
-      .set({ email, pendingEmail: null })
-      .where('id', '=', user.id)
-      .execute();
+    await updateUser(transaction, user.id, { email, pendingEmail: null });
   } catch (error) {
     if (!isConstraintViolation(error, 'users_email_unique')) throw error;
     throw new ConflictError('email_taken', 'pendingEmail has another account');
@@ -96,11 +90,6 @@ export function confirmEmail(
     if (link.email === user.pendingEmail) {
       await replaceEmail(transaction, user, link.email);
     }
-    return transaction
-      .updateTable('users')
-      .set({ emailConfirmedAt: now })
-      .where('id', '=', userId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    return updateUser(transaction, userId, { emailConfirmedAt: now });
   });
 }

@@ -1,34 +1,36 @@
-import type { Transaction } from '../../db/database.js';
 import type { UserRow } from '../../db/tables/account.js';
+import { removeAllCards } from '../cards/removeCards.js';
 import type { ServiceContext } from '../context.js';
+import type { TransactionScope } from '../orders/OrderFulfilment.js';
+import { runInScope } from '../orders/runInScope.js';
+import { stopAllRenewals } from '../subscriptions/autoRenewal.js';
+import { updateUser } from '../users/profile.js';
 import { consumeEmailLink, deleteEmailLinks } from './emailLinks.js';
 import { createSession, revokeUserSessions } from './sessions.js';
 
 /**
  * Whoever signed up with an unconfirmed address may not own it. They lose
- * access, and the owner of the address cannot spend from their cards.
+ * access, and neither person's card pays for the other.
  */
 async function resetCredentials(
-  transaction: Transaction,
-  userId: string,
-  now: Date
+  scope: TransactionScope,
+  userId: string
 ): Promise<UserRow> {
+  const { transaction, now } = scope;
   await revokeUserSessions(transaction, userId);
   await deleteEmailLinks(transaction, userId);
-  return transaction
-    .updateTable('users')
-    .set({ passwordHash: null, pendingEmail: null, emailConfirmedAt: now })
-    .where('id', '=', userId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  await removeAllCards(scope, userId);
+  await stopAllRenewals(transaction, userId);
+  return updateUser(transaction, userId, {
+    passwordHash: null,
+    pendingEmail: null,
+    emailConfirmedAt: now,
+  });
 }
 
-export function signInWithLink(
-  { database, clock }: ServiceContext,
-  token: string
-) {
-  const now = clock.getCurrentTime();
-  return database.transaction().execute(async transaction => {
+export function signInWithLink(context: ServiceContext, token: string) {
+  return runInScope(context, async scope => {
+    const { transaction, now } = scope;
     const { user } = await consumeEmailLink(transaction, {
       token,
       purpose: 'sign_in',
@@ -36,7 +38,7 @@ export function signInWithLink(
     });
     const credentialsReset = user.emailConfirmedAt === null;
     const confirmedUser = credentialsReset
-      ? await resetCredentials(transaction, user.id, now)
+      ? await resetCredentials(scope, user.id)
       : user;
     const grant = await createSession(transaction, confirmedUser, 'link', now);
     return { grant, credentialsReset };

@@ -4,7 +4,7 @@ import type { UserRow } from '../../db/tables/account.js';
 import { ForbiddenError } from '../../errors/ApiError.js';
 import { addMilliseconds, MINUTE_MS } from '../../helpers/time.js';
 import type { ServiceContext } from '../context.js';
-import { getUser } from '../users/profile.js';
+import { getUser, updateUser } from '../users/profile.js';
 import { revokeUserSessions, type Rider } from './sessions.js';
 import { countAttempt, resetAttempts } from './throttle.js';
 
@@ -75,12 +75,9 @@ export async function changePassword(
   const user = await context.database
     .transaction()
     .execute(async transaction => {
-      const updatedUser = await transaction
-        .updateTable('users')
-        .set({ passwordHash })
-        .where('id', '=', rider.userId)
-        .returningAll()
-        .executeTakeFirstOrThrow();
+      const updatedUser = await updateUser(transaction, rider.userId, {
+        passwordHash,
+      });
       await revokeUserSessions(transaction, rider.userId, rider.sessionId);
       return updatedUser;
     });

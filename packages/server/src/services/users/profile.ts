@@ -5,9 +5,9 @@ import { addMilliseconds, DAY_MS } from '../../helpers/time.js';
 /** Leaves time for retries inside the 30 days that riders are promised. */
 export const ERASURE_DELAY_MS = 14 * DAY_MS;
 
-type ProfileChanges = Partial<
-  Pick<UserRow, 'name' | 'phone' | 'theme' | 'language'>
->;
+export function getErasureTime(deletionRequestedAt: Date): Date {
+  return addMilliseconds(deletionRequestedAt, ERASURE_DELAY_MS);
+}
 
 export function getUser(database: Database, userId: string): Promise<UserRow> {
   return database
@@ -28,10 +28,10 @@ export function findUserByEmail(
     .executeTakeFirst();
 }
 
-export function updateProfile(
+export function updateUser(
   database: Database,
   userId: string,
-  changes: ProfileChanges
+  changes: Partial<UserRow>
 ): Promise<UserRow> {
   if (Object.keys(changes).length === 0) return getUser(database, userId);
   return database
@@ -56,7 +56,6 @@ export function describeUser(user: UserRow) {
     createdAt: user.createdAt,
     deletionRequestedAt: user.deletionRequestedAt,
     erasureAt:
-      user.deletionRequestedAt &&
-      addMilliseconds(user.deletionRequestedAt, ERASURE_DELAY_MS),
+      user.deletionRequestedAt && getErasureTime(user.deletionRequestedAt),
   };
 }

@@ -2,6 +2,7 @@ import type { Database } from '../../db/database.js';
 import type { VehicleRow } from '../../db/tables/account.js';
 import { ConflictError, NotFoundError } from '../../errors/ApiError.js';
 import type { ServiceContext } from '../context.js';
+import { listCurrentSessions } from '../parking/sessionQueries.js';
 import { lockActiveUser } from '../users/userLocks.js';
 
 const MAX_VEHICLE_COUNT = 20;
@@ -63,13 +64,21 @@ export function addVehicle(
 }
 
 export function removeVehicle(
-  { database }: ServiceContext,
+  { database, clock }: ServiceContext,
   userId: string,
   vehicleId: string
 ): Promise<void> {
   return database.transaction().execute(async transaction => {
     await lockActiveUser(transaction, userId);
     await getVehicle(transaction, userId, vehicleId);
+    const now = clock.getCurrentTime();
+    const sessions = await listCurrentSessions(transaction, userId, now);
+    if (sessions.some(session => session.vehicleId === vehicleId)) {
+      throw new ConflictError(
+        'vehicle_parked',
+        `Vehicle ${vehicleId} has a parking session`
+      );
+    }
     await transaction
       .deleteFrom('vehicles')
       .where('id', '=', vehicleId)

@@ -94,3 +94,26 @@ export function buildEmailLinkMail(
 export function buildEmailChangedMail(language: Language): MailContent {
   return { language, ...EMAIL_CHANGED_TEXTS[language] };
 }
+
+export function buildDeletionMail(
+  language: Language,
+  erasureDate: string
+): MailContent {
+  const texts: Localized<MailText> = {
+    en: {
+      subject: 'We received your deletion request',
+      paragraphs: [
+        `We will erase your Drumo data on ${erasureDate}. You are signed out on every device, and no subscription will renew.`,
+        'Changed your mind? Sign in before that date and withdraw the request.',
+      ],
+    },
+    ro: {
+      subject: 'Am primit cererea ta de ștergere',
+      paragraphs: [
+        `Îți ștergem datele din Drumo pe ${erasureDate}. Ai ieșit din cont pe toate dispozitivele și niciun abonament nu se mai reînnoiește.`,
+        'Te-ai răzgândit? Intră în cont înainte de această dată și retrage cererea.',
+      ],
+    },
+  };
+  return { language, ...texts[language] };
+}
