@@ -1,3 +1,57 @@
-import type { Job } from './defineJob.js';
+import { deleteOldCardSetups } from '../services/cards/cardSetups.js';
+import {
+  retryGatewayDeletions,
+  SEND_GATEWAY_DELETION_JOB,
+  sendGatewayDeletion,
+} from '../services/cards/gatewayDeletions.js';
+import { orderFulfilment } from '../services/fulfilment/orderFulfilment.js';
+import {
+  enqueueDueOrderChecks,
+  RECONCILE_ORDER_JOB,
+  reconcileOrder,
+} from '../services/orders/reconciliation.js';
+import {
+  retryPendingRefunds,
+  SEND_REFUND_JOB,
+  sendRefund,
+} from '../services/orders/refundDelivery.js';
+import {
+  SEND_RECEIPT_JOB,
+  sendReceiptMail,
+} from '../services/receipts/receipts.js';
+import {
+  enqueueDueSubscriptions,
+  PROCESS_SUBSCRIPTION_JOB,
+  processSubscription,
+} from '../services/subscriptions/subscriptionJobs.js';
+import {
+  defineJob,
+  defineScheduledJob,
+  EVERY_HOUR,
+  EVERY_MINUTE,
+} from './defineJob.js';
 
-export const paymentJobs: Job[] = [];
+export const paymentJobs = [
+  defineJob(RECONCILE_ORDER_JOB, (context, { orderId }) =>
+    reconcileOrder(context, orderFulfilment, orderId)
+  ),
+  defineJob(SEND_REFUND_JOB, sendRefund),
+  defineJob(SEND_GATEWAY_DELETION_JOB, sendGatewayDeletion),
+  defineJob(PROCESS_SUBSCRIPTION_JOB, processSubscription),
+  defineScheduledJob('reconcile_orders', EVERY_MINUTE, enqueueDueOrderChecks),
+  defineScheduledJob('retry_refunds', EVERY_HOUR, retryPendingRefunds),
+  defineScheduledJob(
+    'retry_gateway_deletions',
+    EVERY_HOUR,
+    retryGatewayDeletions
+  ),
+  defineScheduledJob(
+    'process_subscriptions',
+    EVERY_HOUR,
+    enqueueDueSubscriptions
+  ),
+  defineScheduledJob('delete_old_card_setups', EVERY_HOUR, deleteOldCardSetups),
+];
+
+/** These wait on SMTP, so they run with the other mail jobs. */
+export const receiptJobs = [defineJob(SEND_RECEIPT_JOB, sendReceiptMail)];

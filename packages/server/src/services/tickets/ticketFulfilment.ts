@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import type { OrderRow } from '../../db/tables/payment.js';
+import type { OrderFulfilment } from '../orders/OrderFulfilment.js';
+
+function countRefundedTickets({ lines: [line], refundedMinor }: OrderRow) {
+  return line ? Math.floor(refundedMinor / line.unitPriceMinor) : 0;
+}
+
+export const ticketFulfilment: OrderFulfilment = {
+  /** Validity starts when the payment is confirmed. */
+  async fulfilOrder({ transaction, now }, order) {
+    await transaction
+      .updateTable('tickets')
+      .set({
+        status: 'active',
+        purchasedAt: now,
+        validFrom: now,
+        validUntil: sql`${now}::timestamptz + make_interval(mins => validity_minutes)`,
+      })
+      .where('orderId', '=', order.id)
+      .execute();
+    return 'fulfilled';
+  },
+
+  async releaseOrder({ transaction }, order) {
+    await transaction
+      .deleteFrom('tickets')
+      .where('orderId', '=', order.id)
+      .execute();
+  },
+
+  /** Revokes one ticket for each whole ticket price that has been refunded. */
+  async applyRefund({ transaction }, order) {
+    const refundedTickets = transaction
+      .selectFrom('tickets')
+      .select('id')
+      .where('orderId', '=', order.id)
+      .orderBy('id', 'desc')
+      .limit(countRefundedTickets(order));
+    await transaction
+      .updateTable('tickets')
+      .set({ status: 'refunded' })
+      .where('id', 'in', refundedTickets)
+      .execute();
+  },
+};

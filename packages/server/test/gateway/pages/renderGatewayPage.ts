@@ -1,0 +1,36 @@
+import type { PageOptions } from '../../../src/integrations/payments/PaymentGateway.js';
+import { Html } from '../../../src/views/html.js';
+import { renderPage } from '../../../src/views/renderPage.js';
+
+const STYLES = new Html(`<style>
+@font-face { font-family: Inter; font-weight: 400; src: url(../fonts/regular); }
+@font-face { font-family: Inter; font-weight: 600; src: url(../fonts/bold); }
+body { background: var(--surface); }
+main { padding: 0 20px; }
+h1 { margin: 8px 0 4px; font-size: 20px; line-height: 26px; letter-spacing: 0; }
+h2 { margin-top: 0; }
+input { font-variant-numeric: tabular-nums; }
+input[aria-invalid='true'] { border-color: var(--danger); }
+.columns { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
+.chips { display: flex; gap: 8px; }
+.chips button {
+  flex: auto; min-height: 44px; padding: 0 8px; border: 0; border-radius: 12px;
+  background: var(--surface-muted); color: var(--text); cursor: pointer;
+  font: inherit; font-size: 13px; line-height: 16px;
+}
+.chips button:active { opacity: 0.7; }
+dl { margin: 0; padding: 0 16px; border: 1px solid var(--border); border-radius: 16px; }
+dl div { display: flex; justify-content: space-between; padding: 12px 0; }
+dl div + div { border-top: 1px solid var(--border); }
+dt { color: var(--text-secondary); }
+dd { margin: 0; font-weight: 600; }
+.button + .button { margin: -8px 0 0; }
+</style>`);
+
+export function renderGatewayPage(
+  { language, theme }: PageOptions,
+  title: string,
+  body: Html
+): string {
+  return renderPage({ language, theme, title, head: STYLES, body });
+}
