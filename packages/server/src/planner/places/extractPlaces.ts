@@ -21,6 +21,9 @@ const ALTERNATIVE_NAME_KEYS = [
   'brand',
 ];
 
+/** The least prominence of a place that has a Wikipedia article. */
+const NOTABLE_PROMINENCE = 0.65;
+
 interface Feature extends Coordinates {
   tags: OsmTags;
 }
@@ -61,22 +64,26 @@ function formatStationName(name: string): string {
     : `Gara ${name}`;
 }
 
-function toLandmark({ lat, lon, tags }: Feature): SearchablePlace | undefined {
+function toLandmark(
+  { lat, lon, tags }: Feature,
+  townNames: string[]
+): SearchablePlace | undefined {
   const rule = tags.name && findLandmarkRule(tags);
   if (!tags.name || !rule) return undefined;
 
-  const { category, prominence } = rule;
+  const isStation = rule.category === 'train_station';
+  const isMainStation = isStation && townNames.includes(tags.name);
+  const minProminence = tags.wikipedia ? NOTABLE_PROMINENCE : 0;
   const alternativeNames = ALTERNATIVE_NAME_KEYS.flatMap(
     key => tags[key] ?? []
   );
   return {
-    name:
-      category === 'train_station' ? formatStationName(tags.name) : tags.name,
-    category,
+    name: isStation ? formatStationName(tags.name) : tags.name,
+    category: rule.category,
     description: formatAddress(tags),
     lat,
     lon,
-    prominence,
+    prominence: isMainStation ? 1 : Math.max(rule.prominence, minProminence),
     keywords: [rule.keywords, ...alternativeNames].join(' '),
   };
 }
@@ -95,8 +102,13 @@ export function extractPlaces(osm: OsmData): PlaceData {
   const features = listFeatures(osm);
   const streetsByName = extractStreets(osm);
   for (const feature of features) addHouse(streetsByName, feature);
+  const townNames = features
+    .filter(({ tags }) => tags.place === 'city' || tags.place === 'town')
+    .flatMap(({ tags }) => tags.name ?? []);
   return {
-    landmarks: features.flatMap(feature => toLandmark(feature) ?? []),
+    landmarks: features.flatMap(
+      feature => toLandmark(feature, townNames) ?? []
+    ),
     streets: [...streetsByName.values()].flat(),
   };
 }

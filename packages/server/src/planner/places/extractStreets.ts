@@ -11,7 +11,14 @@ import { calculateCenter, findNearest } from './proximity.js';
 const POINT_SPACING_METRES = 30;
 /** Ways of one name that lie further apart are different streets. */
 const MAX_GAP_METRES = 1000;
-const STREET_PROMINENCE = 0.5;
+const DEFAULT_PROMINENCE = 0.3;
+const PROMINENCE_BY_HIGHWAY = new Map([
+  ['primary', 0.55],
+  ['secondary', 0.5],
+  ['tertiary', 0.45],
+  ['pedestrian', 0.45],
+  ['service', 0],
+]);
 const NON_STREET_HIGHWAYS = new Set([
   'bus_stop',
   'construction',
@@ -20,7 +27,7 @@ const NON_STREET_HIGHWAYS = new Set([
 ]);
 
 interface StreetPart {
-  way: OsmWay;
+  ways: OsmWay[];
   points: Coordinates[];
 }
 
@@ -46,20 +53,28 @@ function mergePart(parts: StreetPart[], newPart: StreetPart): StreetPart[] {
   const closeParts = parts.filter(part =>
     ends.some(end => findNearest(part.points, end, MAX_GAP_METRES))
   );
-  const points = [...closeParts, newPart].flatMap(part => part.points);
+  const mergedParts = [...closeParts, newPart];
   return [
     ...parts.filter(part => !closeParts.includes(part)),
-    { way: newPart.way, points },
+    {
+      ways: mergedParts.flatMap(part => part.ways),
+      points: mergedParts.flatMap(part => part.points),
+    },
   ];
 }
 
-function toStreet({ way: { tags }, points }: StreetPart): Street {
+function getProminence({ tags }: OsmWay): number {
+  return PROMINENCE_BY_HIGHWAY.get(tags.highway!) ?? DEFAULT_PROMINENCE;
+}
+
+function toStreet({ ways, points }: StreetPart): Street {
+  const { tags } = ways[0]!;
   return {
     ...findNearest(points, calculateCenter(points))!,
     name: tags.name!,
     category: 'street',
     description: null,
-    prominence: STREET_PROMINENCE,
+    prominence: Math.max(...ways.map(getProminence)),
     keywords: tags.alt_name ?? '',
     points,
     houses: [],
@@ -77,7 +92,7 @@ export function extractStreets(osm: OsmData): Map<string, Street[]> {
 
     const key = getNameKey(name);
     const parts = partsByName.get(key) ?? [];
-    partsByName.set(key, mergePart(parts, { way, points }));
+    partsByName.set(key, mergePart(parts, { ways: [way], points }));
   }
   return new Map(
     [...partsByName].map(([key, parts]) => [key, parts.map(toStreet)])

@@ -4,7 +4,7 @@ import type { House, SearchablePlace, Street } from './placeData.js';
 import { toAddress, type PlaceIndex } from './placeIndex.js';
 
 /** A number, with an optional letter: `12`, `12a` or `12 a`. */
-const HOUSE_NUMBER = /\b\d+ ?[a-z]?\b/g;
+const HOUSE_NUMBER = /\b\d+(?: ?[a-z])?\b/g;
 const MAX_NUMBER_COUNT = 3;
 /** Ranks a street whose house number is unmapped below any that has it. */
 const MISSING_HOUSE_FACTOR = 0.7;
@@ -34,11 +34,18 @@ export function matchAddresses(
 
   return numbers.flatMap(({ 0: number, index: start }) => {
     const streetQuery = `${text.slice(0, start)} ${text.slice(start + number.length)}`;
-    return index.streetNames.searchItems(streetQuery).map(({ item, score }) => {
-      const house = findHouse(item, normalizeNumber(number));
-      return house
-        ? { item: toAddress(item, house), score }
-        : { item, score: score * MISSING_HOUSE_FACTOR };
-    });
+    // In "13 Decembrie" the number is part of the name, unless it is typed twice.
+    const isNumberInName = (name: string) =>
+      splitWords(name).includes(number) &&
+      !splitWords(streetQuery).includes(number);
+    return index.streetNames
+      .searchItems(streetQuery)
+      .filter(({ item }) => !isNumberInName(item.name))
+      .map(({ item, score }) => {
+        const house = findHouse(item, normalizeNumber(number));
+        return house
+          ? { item: toAddress(item, house), score }
+          : { item, score: score * MISSING_HOUSE_FACTOR };
+      });
   });
 }

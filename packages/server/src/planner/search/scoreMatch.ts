@@ -15,7 +15,8 @@ const PREFIX_QUALITY = 0.7;
 const PREFIX_LENGTH_QUALITY = 0.25;
 const TYPO_QUALITY = 0.55;
 const KEYWORD_FACTOR = 0.7;
-const COVERAGE_WEIGHT = 0.3;
+const UNMATCHED_WORDS_PENALTY = 0.25;
+const UNMATCHED_START_PENALTY = 0.1;
 
 function rateWord(queryWord: string, word: string): number {
   if (word === queryWord) return 1;
@@ -24,12 +25,16 @@ function rateWord(queryWord: string, word: string): number {
   return PREFIX_QUALITY + PREFIX_LENGTH_QUALITY * typedFraction;
 }
 
-/** Returns the fraction of the name's distinctive words that the query matches. */
-function calculateCoverage(nameWords: string[], matchedWords: string[]) {
-  const unmatchedWords = nameWords.filter(
-    word => !matchedWords.includes(word) && !STREET_TYPES.has(word)
-  );
-  return 1 - unmatchedWords.length / Math.max(nameWords.length, 1);
+/** Rates how much of the name the query accounts for; its first word counts extra. */
+function rateCoverage(nameWords: string[], matchedWords: string[]): number {
+  const words = nameWords.filter(word => !STREET_TYPES.has(word));
+  const unmatchedWords = words.filter(word => !matchedWords.includes(word));
+  if (unmatchedWords.length === 0) return 1;
+
+  const startPenalty =
+    unmatchedWords[0] === words[0] ? UNMATCHED_START_PENALTY : 0;
+  const unmatchedFraction = unmatchedWords.length / words.length;
+  return 1 - startPenalty - UNMATCHED_WORDS_PENALTY * unmatchedFraction;
 }
 
 /** `matchedWords` are the item's name words and keywords that the query found. */
@@ -46,7 +51,7 @@ export function scoreMatch(
     });
     qualitySum += Math.max(...ratings);
   }
-  const coverage = calculateCoverage(nameWords, matchedWords);
+
   const quality = qualitySum / queryWords.length;
-  return quality * (1 - COVERAGE_WEIGHT + COVERAGE_WEIGHT * coverage);
+  return quality * rateCoverage(nameWords, matchedWords);
 }

@@ -1,5 +1,6 @@
 // Place search and reverse geocoding. Either dataset may be missing: stops come
 // from the timetable, everything else from OpenStreetMap.
+import type { Config } from '../../config/config.js';
 import type { StopEntry } from '../../planner/departures/stopDirectory.js';
 import type { Coordinates } from '../../planner/geometry/distance.js';
 import {
@@ -11,18 +12,19 @@ import type { Place, SearchablePlace } from '../../planner/places/placeData.js';
 import { buildPlaceIndex } from '../../planner/places/placeIndex.js';
 import { findNearestInIndex } from '../../planner/places/proximity.js';
 import { rankPlaces } from '../../planner/places/rankPlaces.js';
-import { splitWords } from '../../planner/search/splitWords.js';
-import type { ServiceContext } from '../context.js';
+import { shortenQuery } from '../../planner/places/shortenQuery.js';
 import type { TimetableStore } from '../transit/timetableStore.js';
 import type { PlaceStore } from './placeStore.js';
 
 const STOP_PROMINENCE = 0.45;
 const STOP_RADIUS_METRES = 300;
+const SHORT_QUERY_FACTOR = 0.85;
 const EMPTY_INDEX = buildPlaceIndex({ landmarks: [], streets: [] });
 
-interface GeocodingContext extends Pick<ServiceContext, 'config'> {
-  placeStore: PlaceStore;
-  timetableStore: TimetableStore;
+interface GeocodingContext {
+  config: Pick<Config, 'CITY_NAME'>;
+  placeStore: Pick<PlaceStore, 'getValue'>;
+  timetableStore: Pick<TimetableStore, 'getValue'>;
 }
 
 function toStopPlace({ name, lat, lon }: StopEntry): SearchablePlace {
@@ -55,24 +57,21 @@ function addDescription(context: GeocodingContext, place: Place): Place {
   return { name, category, lat, lon, description: describePlace(index, place) };
 }
 
-function removeCityName(query: string, cityName: string): string {
-  const cityWords = splitWords(cityName);
-  return splitWords(query)
-    .filter(word => !cityWords.includes(word))
-    .join(' ');
-}
-
 /** Without `origin`, distance counts from the city's centre. */
 export function searchPlaces(
   context: GeocodingContext,
   query: string,
   origin = context.timetableStore.getValue()?.serviceArea.centre
 ): Place[] {
-  let matches = matchPlaces(context, query);
-  if (matches.length === 0) {
-    const shortQuery = removeCityName(query, context.config.CITY_NAME);
-    matches = matchPlaces(context, shortQuery);
-  }
+  const shortQuery = shortenQuery(query, context.config.CITY_NAME);
+  const shortMatches = shortQuery ? matchPlaces(context, shortQuery) : [];
+  const matches = [
+    ...matchPlaces(context, query),
+    ...shortMatches.map(({ item, score }) => ({
+      item,
+      score: score * SHORT_QUERY_FACTOR,
+    })),
+  ];
   return rankPlaces(matches, origin).map(place =>
     addDescription(context, place)
   );
