@@ -91,6 +91,8 @@ export function setUpMockApi() {
     serverTime = NOW;
     api.setResponse('GET /city', createCity());
     await once(server.listen(0, '127.0.0.1'), 'listening');
+    // Node's first fetch never settles if its socket closes early, as at teardown.
+    await fetch(api.getUrl());
   });
 
   afterEach(async () => {
