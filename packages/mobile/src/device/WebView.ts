@@ -3,10 +3,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 export interface WebViewProps {
   url: string;
   accessibilityLabel: string;
-  /** Called with the URL of each top-level navigation. */
-  onNavigate: (url: string) => void;
+  /** Called each time a top-level page finishes loading. */
   onLoad: () => void;
-  /** Called on a network failure or an HTTP error status. */
+  /** Called on a network failure or an HTTP 5xx status. */
   onError: () => void;
   style?: StyleProp<ViewStyle>;
 }

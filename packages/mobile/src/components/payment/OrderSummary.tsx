@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
+import { Text, type TextProps } from '../content/Text';
+import { ListCard } from '../layout/List';
+import { Row } from '../layout/Row';
+import type { SummaryLine } from './Purchase';
+import type { IncludedVat } from './useIncludedVat';
+
+interface OrderSummaryProps {
+  lines: SummaryLine[];
+  vat?: IncludedVat;
+  totalMinor: number;
+}
+
+export function OrderSummary({ lines, vat, totalMinor }: OrderSummaryProps) {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      {lines.map(line => (
+        <AmountRow key={line.label} {...line} />
+      ))}
+      {vat && (
+        <AmountRow
+          label={t('wallet.payment.vat', { percent: vat.vatPercent })}
+          amountMinor={vat.vatMinor}
+          variant="caption"
+          color="textSecondary"
+        />
+      )}
+      <AmountRow
+        label={t('wallet.payment.total')}
+        amountMinor={totalMinor}
+        variant="title"
+      />
+    </ListCard>
+  );
+}
+
+function AmountRow({
+  label,
+  amountMinor,
+  ...textProps
+}: SummaryLine & Pick<TextProps, 'variant' | 'color'>) {
+  const { formatMoney } = useFormatters();
+  return (
+    <Row accessible isSpread style={styles.row}>
+      <Text style={styles.label} {...textProps}>
+        {label}
+      </Text>
+      <Text isTabular style={styles.amount} {...textProps}>
+        {formatMoney(amountMinor)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.m },
+  label: { flexGrow: 1, flexBasis: '45%' },
+  amount: { marginLeft: 'auto' },
+});

@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { SECOND_MS } from '../helpers/time';
+import { listCurrentTickets } from '../services/tickets';
+import { PAYMENT_QUERY_META } from './paymentQueries';
+import { useAppStore } from './useAppStore';
+import { useIsSignedIn } from './useIsSignedIn';
+import { useServices } from './useServices';
+import { useValidEntitlements } from './useValidEntitlements';
+
+const PENDING_POLL_INTERVAL_MS = 3 * SECOND_MS;
+
+/** Reads the tickets from the phone's storage, which `query` keeps up to date. */
+export function useActiveTickets() {
+  const { api, stores } = useServices();
+  const storedTickets = useAppStore('tickets', state => state.tickets);
+  const { validItems, invalidItems } = useValidEntitlements(storedTickets);
+  const pendingTickets = invalidItems.filter(
+    ({ status }) => status === 'pending'
+  );
+
+  const query = useQuery({
+    queryKey: ['tickets', 'active'],
+    queryFn: async ({ signal }) => {
+      const tickets = await listCurrentTickets(api, signal);
+      stores.tickets.setState({ tickets });
+      return tickets;
+    },
+    enabled: useIsSignedIn(),
+    refetchInterval: pendingTickets.length > 0 && PENDING_POLL_INTERVAL_MS,
+    meta: PAYMENT_QUERY_META,
+  });
+
+  return {
+    tickets: validItems,
+    pendingTickets,
+    /** Tickets that have expired since the last response. */
+    expiredTickets: invalidItems.filter(({ status }) => status !== 'pending'),
+    query,
+  };
+}
