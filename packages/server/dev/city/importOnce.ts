@@ -1,10 +1,8 @@
 // Skips a city import when the dev database already holds the same content.
-import { createHash } from 'node:crypto';
-import { readdir, readFile, stat } from 'node:fs/promises';
-import path from 'node:path';
 import { sql } from 'kysely';
 import type { Database } from '../../src/db/database.js';
 import type { DatasetType } from '../../src/services/city/datasets.js';
+import { hashContent } from './hashContent.js';
 
 interface ImportOptions {
   /** The datasets that `runImport` publishes. */
@@ -14,18 +12,6 @@ interface ImportOptions {
   runImport: () => Promise<unknown>;
 }
 
-async function hashSource(sourcePath: string): Promise<string> {
-  const hash = createHash('sha256');
-  if ((await stat(sourcePath)).isDirectory()) {
-    for (const name of (await readdir(sourcePath)).sort()) {
-      hash.update(name).update(await hashSource(path.join(sourcePath, name)));
-    }
-  } else {
-    hash.update(await readFile(sourcePath));
-  }
-  return hash.digest('hex');
-}
-
 /** Imports when the source's content or a dataset's `formatVersion` has changed. */
 export async function importOnce(
   database: Database,
@@ -33,7 +19,7 @@ export async function importOnce(
 ): Promise<void> {
   const name = datasetTypes.map(type => type.name).join();
   const formatVersions = datasetTypes.map(type => type.formatVersion).join();
-  const fingerprint = `${formatVersions}:${await hashSource(sourcePath)}`;
+  const fingerprint = `${formatVersions}:${await hashContent(sourcePath)}`;
 
   await sql`
     create table if not exists dev_imports (
