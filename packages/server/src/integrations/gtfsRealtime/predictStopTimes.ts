@@ -19,15 +19,26 @@ interface Prediction {
   status: number;
 }
 
+/** An update whose sequence and stop disagree was made for another timetable. */
+function matchesStopTime(
+  { stopSequence, stopId }: StopTimeUpdate,
+  stopTime: TripStopTime
+) {
+  if (stopSequence === undefined) return stopId === stopTime.stopId;
+  return (
+    stopSequence === stopTime.sequence &&
+    (!stopId || stopId === stopTime.stopId)
+  );
+}
+
 /** Returns the updates by position. They come in calling order, which resolves loops. */
 function alignUpdates(stopTimes: TripStopTime[], updates: StopTimeUpdate[]) {
   const updatesByPosition = new Map<number, StopTimeUpdate>();
   let lastPosition = -1;
   for (const update of updates) {
-    const position = stopTimes.findIndex((stopTime, index) =>
-      update.stopSequence === undefined
-        ? index > lastPosition && stopTime.stopId === update.stopId
-        : stopTime.sequence === update.stopSequence
+    const position = stopTimes.findIndex(
+      (stopTime, index) =>
+        index > lastPosition && matchesStopTime(update, stopTime)
     );
     if (position === -1) continue;
     updatesByPosition.set(position, update);

@@ -39,7 +39,8 @@ function findDirection(
     index => stopIndexes[index - 1] === nextStopIndex
   );
   if (platforms.size !== 1 || isServedBothWays) return null;
-  return stops[nextStopIndex!]!.name;
+  const nextStop = stops[nextStopIndex!]!;
+  return (stops[nextStop.parentIndex] ?? nextStop).name;
 }
 
 /** `departures` holds the indexes of the stop times at which riders board there. */
