@@ -4,7 +4,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table bike_rides (
       id uuid primary key default gen_random_uuid(),
-      sequence_number bigint generated always as identity,
       user_id uuid not null references users on delete cascade,
       idempotency_key text not null,
       bike_id text not null,
@@ -33,7 +32,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       check ((status = 'ended') = (payment_status is not null)),
       check ((status = 'failed') = (failure_reason is not null))
     );
-    create index on bike_rides (user_id, sequence_number);
+    create index on bike_rides (user_id, requested_at, id);
     create index on bike_rides (user_id) where payment_status = 'unpaid';
     create unique index bike_rides_open_user_unique on bike_rides (user_id)
       where status in ('unlocking', 'riding');

@@ -20,7 +20,6 @@ export type RidePaymentStatus = (typeof RIDE_PAYMENT_STATUSES)[number];
 
 interface BikeRideTable {
   id: Generated<string>;
-  sequenceNumber: Generated<number>;
   userId: string;
   idempotencyKey: string;
   bikeId: string;

@@ -8,6 +8,7 @@ import {
 } from '../../services/bikes/rides.js';
 import type { Api } from '../Api.js';
 import { createListSchema, idParamsSchema } from '../commonSchemas.js';
+import { cursorSchema } from '../sales/cursorSchema.js';
 import { bikeRideSchema } from './schemas.js';
 
 const currentRidesSchema = z
@@ -23,7 +24,7 @@ export function registerRideHistoryRoutes(api: Api, context: AppContext): void {
     {
       schema: {
         operationId: 'listBikeRides',
-        querystring: z.object({ cursor: z.uuid().optional() }),
+        querystring: z.object({ cursor: cursorSchema.optional() }),
         response: { 200: createListSchema(bikeRideSchema) },
       },
     },

@@ -1,8 +1,8 @@
 import type { Database } from '../../db/database.js';
+import { fetchPage, type Cursor } from '../../db/pagination.js';
 import type { BikeRideChanges, BikeRideRow } from '../../db/tables/bike.js';
 import { NotFoundError } from '../../errors/ApiError.js';
 
-const PAGE_SIZE = 20;
 const OPEN_STATUSES: BikeRideRow['status'][] = ['unlocking', 'riding'];
 
 type OptionalRide = Promise<BikeRideRow | undefined>;
@@ -20,9 +20,7 @@ export function selectOpenRides(database: Database) {
 }
 
 function selectUserRides(database: Database, userId: string) {
-  return selectRides(database)
-    .where('userId', '=', userId)
-    .orderBy('sequenceNumber', 'desc');
+  return selectRides(database).where('userId', '=', userId);
 }
 
 /** For jobs. The ride is missing when its rider has been erased. */
@@ -59,28 +57,26 @@ export function findUnpaidRide(
     .executeTakeFirst();
 }
 
-export function findLatestRide(
+/** The open ride counts as the latest, whatever the replicas' clocks said. */
+export async function findLatestRide(
   database: Database,
   userId: string
 ): OptionalRide {
-  return selectUserRides(database, userId).limit(1).executeTakeFirst();
+  const openRide = await findOpenRide(database, userId);
+  if (openRide) return openRide;
+  return selectUserRides(database, userId)
+    .orderBy('requestedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 }
 
-/** Lists rides newest first. A cursor is the id of the previous page's last ride. */
-export async function listRides(
-  database: Database,
-  userId: string,
-  cursor?: string
-) {
-  let query = selectUserRides(database, userId).limit(PAGE_SIZE + 1);
-  if (cursor) {
-    const { sequenceNumber } = await getUserRide(database, userId, cursor);
-    query = query.where('sequenceNumber', '<', sequenceNumber);
-  }
-  const rides = await query.execute();
-  const items = rides.slice(0, PAGE_SIZE);
-  const nextCursor = rides.length > PAGE_SIZE ? items.at(-1)?.id : undefined;
-  return { items, nextCursor };
+export function listRides(database: Database, userId: string, cursor?: Cursor) {
+  return fetchPage(selectUserRides(database, userId), {
+    cursor,
+    timeColumn: 'requestedAt',
+    idColumn: 'id',
+    getTime: ride => ride.requestedAt,
+  });
 }
 
 export function updateRide(

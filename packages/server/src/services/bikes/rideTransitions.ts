@@ -55,10 +55,7 @@ export async function completeRide(
     userId: ride.userId,
     ...buildRideOrder(endedRide),
   });
-  return updateRide(scope.transaction, ride.id, {
-    orderId: order?.id,
-    paymentStatus: order?.status === 'created' ? 'pending' : 'unpaid',
-  });
+  return updateRide(scope.transaction, ride.id, { orderId: order.id });
 }
 
 /** Locks the ride, fails it if its unlock is overdue, then runs `applyChange`. */

@@ -22,7 +22,6 @@ export async function getRide(
   return describeRide(await applyUnlockTimeout(context, ride));
 }
 
-/** An open ride, if there is one, is always the latest. */
 export async function getCurrentRides(context: ServiceContext, userId: string) {
   const latestRide = await findLatestRide(context.database, userId);
   const unpaidRide = await findUnpaidRide(context.database, userId);
