@@ -1,6 +1,7 @@
 // The UI kit.
 export { Avatar } from './content/Avatar';
 export { Badge } from './content/Badge';
+export { Chevron } from './content/Chevron';
 export { Countdown, ElapsedTime } from './content/Countdown';
 export { Icon, type IconGlyph } from './content/Icon';
 export { IconTile } from './content/IconTile';
@@ -14,9 +15,11 @@ export { IconButton } from './controls/IconButton';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { SelectionMark } from './controls/SelectionMark';
 export { Stepper } from './controls/Stepper';
+export { SubmitButton } from './controls/SubmitButton';
 export { TextButton } from './controls/TextButton';
 export { Touchable } from './controls/Touchable';
 export { EmailField } from './fields/EmailField';
+export { FieldGroup } from './fields/FieldGroup';
 export { Input } from './fields/Input';
 export { PasswordField } from './fields/PasswordField';
 export { SearchField } from './fields/SearchField';

@@ -2,6 +2,8 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { Fragment } from 'react';
+import { useSessionGeneration } from '../hooks/useSessionGeneration';
 import { BikesTab, CompactRideBanner } from './features/bikes';
 import { DeparturesTab } from './features/departures';
 import { ParkingTab } from './features/parking';
@@ -23,8 +25,17 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  const sessionGeneration = useSessionGeneration();
+
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+      // The key discards what the previous user typed or selected in a tab.
+      screenLayout={({ children }) => (
+        <Fragment key={sessionGeneration}>{children}</Fragment>
+      )}
+    >
       <Tab.Screen name="Plan" component={PlanTab} />
       <Tab.Screen name="Departures" component={DeparturesTab} />
       <Tab.Screen name="Tickets" component={TicketsTab} />

@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../device/KeyValueStorage';
 import type { Locale } from '../device/Locale';
 import type { Language, User } from '../services/generated';
@@ -28,4 +29,14 @@ export function createPreferencesStore(
       unsyncedChanges: null,
     },
   });
+}
+
+export function changePreferences(
+  store: StoreApi<PreferencesState>,
+  changes: Partial<Preferences>
+): void {
+  store.setState(({ unsyncedChanges }) => ({
+    ...changes,
+    unsyncedChanges: { ...unsyncedChanges, ...changes },
+  }));
 }

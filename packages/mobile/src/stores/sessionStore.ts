@@ -8,12 +8,19 @@ interface SessionState {
   ownerId: string | null;
   /** When this session began, if it began with an e-mail link. */
   linkSignInAtMs: number | null;
+  /** True when the last sign-in link was requested to replace a password. */
+  isPasswordForgotten: boolean;
 }
 
 export function createSessionStore(storage: KeyValueStorage) {
   return createPersistedStore<SessionState>(storage, {
     key: 'session',
     version: 1,
-    initialState: { user: null, ownerId: null, linkSignInAtMs: null },
+    initialState: {
+      user: null,
+      ownerId: null,
+      linkSignInAtMs: null,
+      isPasswordForgotten: false,
+    },
   });
 }

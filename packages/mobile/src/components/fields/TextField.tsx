@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode, type RefObject } from 'react';
+import { View, type TextInput } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, radius, sizes, spacing } from '../../theme';
 import { Text } from '../content/Text';
@@ -14,6 +14,8 @@ export interface TextFieldProps extends InputProps {
   labelAction?: ReactNode;
   /** Shown inside the field, at its right. */
   trailing?: ReactNode;
+  /** The field that the keyboard's Next key moves to. */
+  nextFieldRef?: RefObject<TextInput | null>;
 }
 
 export function TextField({
@@ -22,6 +24,7 @@ export function TextField({
   hint,
   labelAction,
   trailing,
+  nextFieldRef,
   onFocus,
   onBlur,
   ...inputProps
@@ -52,6 +55,9 @@ export function TextField({
         ]}
       >
         <Input
+          enterKeyHint={nextFieldRef ? 'next' : 'done'}
+          submitBehavior={nextFieldRef ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={() => nextFieldRef?.current?.focus()}
           {...inputProps}
           aria-label={label}
           accessibilityHint={note}

@@ -1,8 +1,8 @@
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing, type ColorName } from '../../theme';
+import { Chevron } from '../content/Chevron';
 import { Icon, type IconGlyph } from '../content/Icon';
 import { Text } from '../content/Text';
 import { SelectionMark } from '../controls/SelectionMark';
@@ -84,11 +84,8 @@ function Caption({ text }: { text?: string }) {
 }
 
 function Indicator({ isSelected }: { isSelected?: boolean }) {
-  if (isSelected !== undefined)
-    return <SelectionMark isSelected={isSelected} />;
-  return (
-    <Icon icon={CaretRightIcon} size={16} color="textSecondary" weight="bold" />
-  );
+  if (isSelected === undefined) return <Chevron />;
+  return <SelectionMark isSelected={isSelected} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,18 +3,17 @@ import {
   onlineManager,
   QueryClientProvider,
 } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
+import { useSessionGeneration } from '../../hooks/useSessionGeneration';
 
 export function QueryProvider({ children }: { children: ReactNode }) {
   const { queryClient } = useServices();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const ownerId = useAppStore('session', state => state.ownerId);
-  const previousOwnerId = useRef<string | null>(null);
+  const sessionGeneration = useSessionGeneration();
 
   // Queries pause while offline, and polling pauses in the background.
   useLayoutEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
@@ -23,9 +22,8 @@ export function QueryProvider({ children }: { children: ReactNode }) {
   // A parent's effect runs last, so the queries that need a rider are already
   // disabled and only public ones are refetched after a sign-out.
   useEffect(() => {
-    if (previousOwnerId.current) void queryClient.resetQueries();
-    previousOwnerId.current = ownerId;
-  }, [ownerId, queryClient]);
+    if (sessionGeneration > 0) void queryClient.resetQueries();
+  }, [sessionGeneration, queryClient]);
 
   return (
     <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

@@ -4,7 +4,9 @@ import { account, accountErrors } from './account';
 import { auth, authErrors } from './auth';
 import { bikes, bikesErrors } from './bikes';
 import { common, commonErrors } from './common';
+import { deletion } from './deletion';
 import { departures, departuresErrors } from './departures';
+import { legal } from './legal';
 import { parking, parkingErrors } from './parking';
 import { plan, planErrors } from './plan';
 import { tickets, ticketsErrors } from './tickets';
@@ -15,7 +17,9 @@ export const ro: RomanianTexts<typeof en> = {
   auth,
   bikes,
   common,
+  deletion,
   departures,
+  legal,
   parking,
   plan,
   tickets,

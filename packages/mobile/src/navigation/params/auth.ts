@@ -5,7 +5,7 @@ export type SignInReason =
 export type AuthStackParams = {
   SignIn: { reason?: SignInReason } | undefined;
   SignUp: { email: string };
-  LinkRequest: { email: string; isPasswordForgotten: boolean };
+  LinkRequest: { email: string; isPasswordForgotten: boolean } | undefined;
   LinkSent: { email: string };
   LinkSignIn: { token?: string } | undefined;
   ConfirmEmail: { token?: string } | undefined;

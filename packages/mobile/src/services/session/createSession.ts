@@ -32,7 +32,12 @@ export function createSession(device: Device, stores: Stores) {
     const isOtherUser = (getOwnerId() ?? user.id) !== user.id;
     if (isOtherUser || user.deletionRequestedAt) await clearPersonalData();
     await saveTokens(tokens);
-    stores.session.setState({ user, ownerId: user.id, linkSignInAtMs });
+    stores.session.setState({
+      user,
+      ownerId: user.id,
+      linkSignInAtMs,
+      isPasswordForgotten: false,
+    });
   }
 
   function updateUser(user: User) {
