@@ -24,6 +24,8 @@ interface CenteredCamera {
 interface FittedCamera {
   /** At least one point. All of them end up inside the padding. */
   fitPoints: MapPoint[];
+  /** Points of space to keep around them. */
+  margin?: number;
 }
 
 export type MapCamera = (CenteredCamera | FittedCamera) & {

@@ -48,9 +48,15 @@ export function resolveCamera(
   const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
   const [west, east] = [Math.min(...longitudes), Math.max(...longitudes)];
   const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  // A margin takes at most half of a small viewport.
+  const subtractMargin = (length: number) =>
+    Math.max(length - 2 * (camera.margin ?? 0), length / 2);
   const zoom = Math.min(
-    calculateZoom(east - west, viewport.width),
-    calculateZoom((north - south) / getLatitudeScale(center), viewport.height),
+    calculateZoom(east - west, subtractMargin(viewport.width)),
+    calculateZoom(
+      (north - south) / getLatitudeScale(center),
+      subtractMargin(viewport.height)
+    ),
     MAX_FITTED_ZOOM
   );
   return { center, zoom };
