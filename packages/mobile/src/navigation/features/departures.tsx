@@ -1,9 +1,9 @@
-export function DeparturesTab() {
-  return null;
-}
+import { StopDetailScreen } from '../../screens/departures/StopDetailScreen';
+import { Stack } from '../Stack';
 
-export function DeparturesBackground() {
-  return null;
-}
+export { DeparturesScreen as DeparturesTab } from '../../screens/departures/DeparturesScreen';
+export { FavouriteMerger as DeparturesBackground } from '../../screens/departures/favourites/FavouriteMerger';
 
-export const departuresScreens = <></>;
+export const departuresScreens = (
+  <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+);
