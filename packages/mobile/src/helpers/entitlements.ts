@@ -25,3 +25,8 @@ export function isValidAt(
   if (!qrPayload || !validFrom || !validUntil) return false;
   return VALID_STATUSES.includes(status) && nowMs <= getEpochMs(validUntil);
 }
+
+/** An entitlement that ran out while offline still has its valid status stored. */
+export function getEndedStatus({ status }: Entitlement) {
+  return status === 'refunded' || status === 'cancelled' ? status : 'expired';
+}

@@ -106,7 +106,7 @@ export const wallet = {
       "It's removed from Drumo and from our payment processor. Your receipts stay.",
     removed: 'Card removed',
     renewsPass: 'Your pass renews with this card.',
-    renewalMoves: 'After you remove it, renewals use your other card.',
+    renewalMoves: 'After you remove it, renewals use {{card}}.',
     renewalFails: 'Add another card, or the next renewal will fail.',
     renewalCardExpiring:
       '{{card}} renews your pass and expires soon. Add a new card to keep it going.',
@@ -132,6 +132,7 @@ export const wallet = {
     emptyTitle: 'No receipts yet',
     emptyMessage:
       'Every payment for tickets, parking and bikes gets a receipt here.',
+    types: { parking: 'Parking', bike: 'Bike ride' },
   },
   receipt: {
     title: 'Receipt',
@@ -151,6 +152,7 @@ export const wallet = {
       succeeded: 'Returned to your card',
     },
     email: 'E-mail me the PDF',
+    offline: "You're offline. Sending the PDF needs a connection.",
     emailed: 'Receipt on its way',
     emailedTo: "We're sending it to {{email}}.",
   },

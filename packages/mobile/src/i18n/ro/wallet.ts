@@ -109,7 +109,7 @@ export const wallet: RomanianTexts<typeof en.wallet> = {
       'Îl ștergem din Drumo și de la procesatorul de plăți. Chitanțele rămân.',
     removed: 'Card șters',
     renewsPass: 'Abonamentul se reînnoiește cu acest card.',
-    renewalMoves: 'După ce îl ștergi, folosim alt card salvat.',
+    renewalMoves: 'După ce îl ștergi, folosim {{card}}.',
     renewalFails: 'Adaugă alt card, altfel următoarea reînnoire nu va reuși.',
     renewalCardExpiring:
       '{{card}} îți reînnoiește abonamentul și expiră curând. Adaugă un card nou ca să-l păstrezi.',
@@ -136,6 +136,7 @@ export const wallet: RomanianTexts<typeof en.wallet> = {
     emptyTitle: 'Nicio chitanță încă',
     emptyMessage:
       'Aici găsești chitanța fiecărei plăți pentru bilete, parcare și biciclete.',
+    types: { parking: 'Parcare', bike: 'Cursă cu bicicleta' },
   },
   receipt: {
     title: 'Chitanță',
@@ -155,6 +156,7 @@ export const wallet: RomanianTexts<typeof en.wallet> = {
       succeeded: 'Returnat pe card',
     },
     email: 'Trimite-mi PDF-ul pe e-mail',
+    offline: 'Ești offline. Ai nevoie de internet ca să primești PDF-ul.',
     emailed: 'Chitanța este pe drum',
     emailedTo: 'O trimitem la {{email}}.',
   },

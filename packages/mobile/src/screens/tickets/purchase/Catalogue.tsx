@@ -1,0 +1,107 @@
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Card,
+  Divider,
+  Icon,
+  IconTile,
+  Row,
+  Section,
+  Text,
+} from '../../../components';
+import { CardHeading } from '../../../components/lists/CardHeading';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { Product } from '../../../services/generated';
+import { spacing } from '../../../theme';
+import { PRODUCT_ICONS } from '../productIcons';
+
+interface CatalogueProps {
+  products: Product[];
+  selectedId: string;
+  onSelect: (productId: string) => void;
+}
+
+interface ProductCardProps {
+  product: Product;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Catalogue({ products, selectedId, onSelect }: CatalogueProps) {
+  const { t } = useTranslation();
+  const sections = [
+    {
+      title: t('tickets.sections.tickets'),
+      items: products.filter(({ kind }) => kind !== 'subscription'),
+    },
+    {
+      title: t('tickets.sections.subscriptions'),
+      items: products.filter(({ kind }) => kind === 'subscription'),
+    },
+  ].filter(({ items }) => items.length > 0);
+
+  return (
+    <View role="radiogroup" style={styles.sections}>
+      {sections.map(({ title, items }) => (
+        <Section key={title} title={title}>
+          {items.map(product => (
+            <ProductCard
+              key={product.id}
+              product={product}
+              isSelected={product.id === selectedId}
+              onPress={() => onSelect(product.id)}
+            />
+          ))}
+        </Section>
+      ))}
+    </View>
+  );
+}
+
+function ProductCard({ product, isSelected, onPress }: ProductCardProps) {
+  const { formatMoney, getLocalizedText } = useFormatters();
+
+  return (
+    <Card
+      role="radio"
+      aria-checked={isSelected}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <CardHeading
+        leading={
+          <IconTile
+            icon={PRODUCT_ICONS[product.kind]}
+            tone={isSelected ? 'accent' : 'neutral'}
+          />
+        }
+        title={getLocalizedText(product.name)}
+        subtitle={getLocalizedText(product.description)}
+        trailing={
+          <Text weight="semibold" isTabular>
+            {formatMoney(product.priceMinor)}
+          </Text>
+        }
+      />
+      {isSelected && (
+        <>
+          <Divider />
+          <Row>
+            <Icon icon={MapPinIcon} size={16} color="accent" />
+            <Text variant="caption" style={styles.area}>
+              {getLocalizedText(product.validityArea)}
+            </Text>
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.m },
+  card: { gap: 10, paddingVertical: spacing.m, paddingHorizontal: 14 },
+  area: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components';
+import { PaymentSheet } from '../../../components/payment/PaymentSheet';
+import type { Payment } from '../../../components/payment/usePayment';
+import { MINUTE_MS } from '../../../helpers/time';
+import { useActiveTickets } from '../../../hooks/useActiveTickets';
+import { useClockValue } from '../../../hooks/useClockValue';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { Product } from '../../../services/generated';
+
+interface ProductPaymentSheetProps {
+  payment: Payment;
+  product: Product;
+  quantity: number;
+}
+
+export function ProductPaymentSheet({
+  payment,
+  product,
+  quantity,
+}: ProductPaymentSheetProps) {
+  const { t } = useTranslation();
+  const { formatShortDateTime } = useFormatters();
+  const { validityMinutes, periodDays } = product;
+  const time = useClockValue(nowMs =>
+    validityMinutes === null
+      ? null
+      : formatShortDateTime(nowMs + validityMinutes * MINUTE_MS, nowMs)
+  );
+
+  const note =
+    periodDays === null
+      ? t('tickets.purchase.validityNote', { count: quantity, time })
+      : t('tickets.purchase.renewalNote', { count: periodDays });
+
+  return (
+    <PaymentSheet
+      payment={payment}
+      note={note}
+      header={<DuplicateWarning payment={payment} product={product} />}
+    />
+  );
+}
+
+/** Tells a rider who holds this ticket already, or is paying for it, before they pay again. */
+function DuplicateWarning({
+  payment,
+  product,
+}: Omit<ProductPaymentSheetProps, 'quantity'>) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { tickets, pendingTickets } = useActiveTickets();
+  const duplicate = [...pendingTickets, ...tickets].find(
+    ({ productId, orderId }) =>
+      productId === product.id && orderId !== payment.progress.order?.id
+  );
+  if (!duplicate) return null;
+
+  const message = duplicate.validUntil
+    ? t('tickets.purchase.alreadyValid', {
+        time: formatDateTime(duplicate.validUntil),
+      })
+    : t('tickets.purchase.alreadyPending');
+  return <Banner tone="accent" message={message} />;
+}
