@@ -1,9 +1,16 @@
-export function ParkingTab() {
-  return null;
-}
+import { ParkingHistoryScreen } from '../../screens/parking/history/ParkingHistoryScreen';
+import { ParkAnotherVehicleScreen } from '../../screens/parking/ParkAnotherVehicleScreen';
+import { Stack } from '../Stack';
 
-export function ParkingBackground() {
-  return null;
-}
+export { ParkingBackground } from '../../screens/parking/ParkingBackground';
+export { ParkingScreen as ParkingTab } from '../../screens/parking/ParkingScreen';
 
-export const parkingScreens = <></>;
+export const parkingScreens = (
+  <>
+    <Stack.Screen
+      name="ParkAnotherVehicle"
+      component={ParkAnotherVehicleScreen}
+    />
+    <Stack.Screen name="ParkingHistory" component={ParkingHistoryScreen} />
+  </>
+);

@@ -1,3 +1,6 @@
 export type ParkingTabParams = { sessionId?: string } | undefined;
 
-export type ParkingStackParams = Record<never, never>;
+export type ParkingStackParams = {
+  ParkAnotherVehicle: undefined;
+  ParkingHistory: undefined;
+};

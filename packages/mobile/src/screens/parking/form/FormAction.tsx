@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components';
+import { SelectedCardRow } from '../../../components/payment/SelectedCardRow';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsSignedIn } from '../../../hooks/useIsSignedIn';
+import type { ParkingFormState } from './useParkingForm';
+
+/** The form's one button, which always names the next step. */
+export function FormAction({ form }: { form: ParkingFormState }) {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
+  const price = useFormatters().formatMoney(form.quote.amountMinor);
+  const { zone, vehicle, submitForm } = form;
+
+  if (zone?.isFreeNow) {
+    return (
+      <Button
+        isDisabled
+        label={t('parking.free.action')}
+        onPress={submitForm}
+      />
+    );
+  }
+  if (!isSignedIn) {
+    const label = zone
+      ? t('parking.form.signIn', { price })
+      : t('common.signIn');
+    return (
+      <Button label={label} isDisabled={!isOnline} onPress={form.openSignIn} />
+    );
+  }
+  if (!vehicle) {
+    return (
+      <Button
+        label={t('parking.vehicle.add')}
+        isDisabled={!isOnline}
+        onPress={form.addVehicle}
+      />
+    );
+  }
+  return (
+    <>
+      {!isLargeText && <SelectedCardRow payment={form.payment} />}
+      <Button
+        label={
+          zone ? t('parking.form.continue', { price }) : t('common.continue')
+        }
+        isDisabled={!zone || !isOnline}
+        onPress={submitForm}
+      />
+    </>
+  );
+}

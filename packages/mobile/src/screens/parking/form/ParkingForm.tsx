@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  OfflineBanner,
+  QueryFallback,
+  Section,
+  Skeleton,
+  SkeletonGroup,
+  type TabScreen,
+} from '../../../components';
+import { PaymentSheet } from '../../../components/payment/PaymentSheet';
+import { useIsSignedIn } from '../../../hooks/useIsSignedIn';
+import { radius } from '../../../theme';
+import { PlateAndZone } from '../PlateAndZone';
+import { SessionNotices } from '../SessionNotices';
+import { DurationField } from './DurationField';
+import { FormAction } from './FormAction';
+import { useParkingForm } from './useParkingForm';
+import { VehicleField } from './VehicleField';
+import { ZoneField } from './ZoneField';
+
+const SKELETON_SECTIONS = [
+  { name: 'vehicle', height: 60 },
+  { name: 'zone', height: 174 },
+  { name: 'duration', height: 134 },
+] as const;
+
+interface ParkingFormProps {
+  /** TabScreen or StackScreen. */
+  Layout: typeof TabScreen;
+  title: string;
+  /** Shown below the fields. */
+  children?: ReactNode;
+}
+
+function FormSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <SkeletonGroup>
+      {SKELETON_SECTIONS.map(({ name, height }) => (
+        <Section key={name} title={t(`parking.${name}.title`)}>
+          <Skeleton height={height} borderRadius={radius.card} />
+        </Section>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+export function ParkingForm({ Layout, title, children }: ParkingFormProps) {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const form = useParkingForm();
+  const { vehiclesQuery, zone, setValue } = form;
+
+  if (isSignedIn && !vehiclesQuery.data) {
+    return (
+      <Layout title={title}>
+        <SessionNotices />
+        <QueryFallback
+          query={vehiclesQuery}
+          skeleton={<FormSkeleton />}
+          offlineMessage={t('parking.form.needsConnection')}
+        />
+      </Layout>
+    );
+  }
+
+  return (
+    <Layout title={title} footer={<FormAction form={form} />}>
+      <OfflineBanner message={t('parking.form.offline')} />
+      <SessionNotices />
+      <Section title={t('parking.vehicle.title')}>
+        <VehicleField
+          vehicles={form.vehicles}
+          selectedVehicle={form.vehicle}
+          onChange={vehicleId => setValue('vehicleId', vehicleId)}
+          onAdd={isSignedIn ? form.addVehicle : form.openSignIn}
+        />
+      </Section>
+      <ZoneField
+        query={form.zoneQuery}
+        location={form.location}
+        onChange={zoneCode => setValue('zoneCode', zoneCode)}
+      />
+      {zone && (
+        <DurationField
+          zone={zone}
+          minutes={form.durationMinutes}
+          onChange={minutes => setValue('durationMinutes', minutes)}
+        />
+      )}
+      {children}
+      <PaymentSheet
+        payment={form.payment}
+        header={<PlateAndZone {...form.quote} />}
+        note={t('parking.form.confirmNote')}
+      />
+    </Layout>
+  );
+}
