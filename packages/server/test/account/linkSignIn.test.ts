@@ -1,7 +1,11 @@
 import { describe, expect } from 'vitest';
 import { MINUTE_MS } from '../../src/helpers/time.js';
 import { it } from '../support/fixtures.js';
-import { createUnconfirmedRider } from '../support/riders.js';
+import { addCard } from '../support/payments.js';
+import {
+  createRiderClient,
+  createUnconfirmedRider,
+} from '../support/riders.js';
 import { findColumnsContaining } from '../support/searchDatabase.js';
 import {
   requestSignInToken,
@@ -121,6 +125,16 @@ describe('link sign-in with an unconfirmed address', () => {
     await signInWithLink(server, email);
 
     expect((await signInWithPassword(server, email)).statusCode).toBe(401);
+  });
+
+  it('removes the saved cards', async ({ server }) => {
+    const stranger = await createUnconfirmedRider(server);
+    await addCard(server, stranger);
+
+    const response = await signInWithLink(server, stranger.email);
+
+    const owner = createRiderClient(server, response.json());
+    expect((await owner.get('/payment-methods')).json().items).toEqual([]);
   });
 
   it('revokes the earlier session', async ({ server }) => {

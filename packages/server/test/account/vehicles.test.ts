@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { createDriver, publishZones } from '../parking/support.js';
 import { it } from '../support/fixtures.js';
 import { createRider } from '../support/riders.js';
 
@@ -67,6 +68,16 @@ describe('DELETE /vehicles/:id', () => {
     await rider.delete(`/vehicles/${vehicle.id}`);
 
     expect(await listVehicles(rider)).toEqual([]);
+  });
+
+  it('refuses a vehicle that is parked', async ({ server }) => {
+    await publishZones(server);
+    const driver = await createDriver(server);
+    await driver.startSession();
+
+    const response = await driver.delete(`/vehicles/${driver.vehicleId}`);
+
+    expect(response.json().code).toBe('vehicle_parked');
   });
 
   it("does not find another rider's vehicle", async ({ server, rider }) => {
