@@ -61,7 +61,7 @@ await runCommand(async () => {
   const smtpCatcher = await startSmtpCatcher();
   const config = readDevConfig(city.name, smtpCatcher.url);
   const serviceContext = createServiceContext(config);
-  const payments = await createDevPayments(serviceContext);
+  const payments = createDevPayments(serviceContext);
   const { app, context } = await buildApp({
     ...serviceContext,
     paymentGateway: payments.paymentGateway,

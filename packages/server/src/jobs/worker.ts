@@ -7,13 +7,13 @@ import { accountJobs } from './accountJobs.js';
 import { bikeJobs } from './bikeJobs.js';
 import type { Job } from './defineJob.js';
 import { parkingJobs } from './parkingJobs.js';
-import { paymentJobs } from './paymentJobs.js';
+import { paymentJobs, receiptJobs } from './paymentJobs.js';
 import { queueJobs } from './queueJobs.js';
 
 // Each group has its own runner, so a stalled SMTP server, gateway or bike
 // operator occupies only the workers of its group.
 export const JOB_GROUPS: Job[][] = [
-  accountJobs,
+  [...accountJobs, ...receiptJobs],
   paymentJobs,
   bikeJobs,
   [...parkingJobs, ...queueJobs],

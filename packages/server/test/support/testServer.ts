@@ -49,7 +49,7 @@ export async function startTestServer(
   };
   const dependencies = {
     ...serviceContext,
-    ...(await createPaymentDependencies(serviceContext)),
+    ...createPaymentDependencies(serviceContext),
     ...createBikeDependencies(serviceContext),
   };
   const { app, context } = await buildApp(dependencies);
