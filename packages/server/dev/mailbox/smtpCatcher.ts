@@ -23,6 +23,9 @@ export async function startSmtpCatcher() {
       }, callback);
     },
   });
+  smtpServer.on('error', error =>
+    console.warn(`SMTP catcher: ${error.message}`)
+  );
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
