@@ -1,0 +1,74 @@
+import { createCityTimeFormatters } from '../cityTime';
+import { formatPlate, normalizePlate } from '../plates';
+import { createQuantityFormatters } from '../quantities';
+import { formatTimer } from '../time';
+
+const english = createQuantityFormatters('en');
+const cityTime = createCityTimeFormatters('en', 'Europe/Bucharest');
+
+it.each([
+  ['en', 600, '6.00 RON'],
+  ['ro', 600, '6,00 RON'],
+  ['en', 123_405, '1,234.05 RON'],
+  ['ro', 123_405, '1.234,05 RON'],
+])('formats money in %s: %i as %s', (language, amountMinor, expected) => {
+  expect(createQuantityFormatters(language).formatMoney(amountMinor)).toBe(
+    expected
+  );
+});
+
+it.each([
+  [544, '540 m'],
+  [996, '1.0 km'],
+  [2840, '2.8 km'],
+  [14_200, '14 km'],
+])('formats %i metres as %s', (metres, expected) => {
+  expect(english.formatDistance(metres)).toBe(expected);
+});
+
+it.each([
+  [45, '45 min'],
+  [120, '2 h'],
+  [75, '1 h 15 min'],
+])('formats %i minutes as %s', (minutes, expected) => {
+  expect(english.formatDuration(minutes)).toBe(expected);
+});
+
+it.each([
+  [-5000, '00:00'],
+  [3_600_000, '60:00'],
+  [5_399_000, '1:29:59'],
+])('formats a timer of %i ms as %s', (durationMs, expected) => {
+  expect(formatTimer(durationMs)).toBe(expected);
+});
+
+it.each([
+  ['2027-01-11T22:05:00Z', '12 Jan, 00:05'],
+  ['2027-03-28T00:59:00Z', '28 Mar, 02:59'],
+  ['2027-03-28T01:00:00Z', '28 Mar, 04:00'],
+])('formats %s in city time as %s', (instant, expected) => {
+  expect(cityTime.formatDateTime(instant)).toBe(expected);
+});
+
+it('omits the date of a time on the reference day', () => {
+  expect(
+    cityTime.formatShortDateTime('2027-01-11T08:28:00Z', '2027-01-11')
+  ).toBe('10:28');
+});
+
+it('does not shift a calendar date by the time zone', () => {
+  const { formatLongDate } = createCityTimeFormatters(
+    'ro',
+    'America/Los_Angeles'
+  );
+
+  expect(formatLongDate('2027-01-13')).toBe('13 ianuarie 2027');
+});
+
+it.each([
+  ['bv 12 abc', 'BV 12 ABC'],
+  ['B–123–xyz', 'B 123 XYZ'],
+  ['MÜ-XY 1234', 'MUXY1234'],
+])('shows the typed plate %s as %s', (text, expected) => {
+  expect(formatPlate(normalizePlate(text))).toBe(expected);
+});
