@@ -23,9 +23,7 @@ export function ProductPaymentSheet({
   const { formatShortDateTime } = useFormatters();
   const { validityMinutes, periodDays } = product;
   const time = useClockValue(nowMs =>
-    validityMinutes === null
-      ? null
-      : formatShortDateTime(nowMs + validityMinutes * MINUTE_MS, nowMs)
+    formatShortDateTime(nowMs + (validityMinutes ?? 0) * MINUTE_MS, nowMs)
   );
 
   const note =

@@ -43,7 +43,7 @@ export function RenewalNotice({
       {t(`tickets.renewal.${renewalState}`, {
         date,
         amount: formatMoney(renewalPriceMinor),
-        card: renewalCard && formatCardName(renewalCard),
+        card: renewalCard ? formatCardName(renewalCard) : '',
       })}
     </Text>
   );

@@ -46,6 +46,7 @@ export function TicketPager({ tickets, initialTicket }: TicketPagerProps) {
     >
       <FlatList
         ref={listRef}
+        testID="ticket-pager"
         horizontal
         pagingEnabled
         scrollEnabled={pageCount > 1}
