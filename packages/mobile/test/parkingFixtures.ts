@@ -52,16 +52,16 @@ export function createParkingSession(
   };
 }
 
-export function setParkingSessions(api: MockApi, ...items: ParkingSession[]) {
+export function serveParkingSessions(api: MockApi, ...items: ParkingSession[]) {
   api.setResponse('GET /parking/sessions', { items });
 }
 
 /** A rider with one vehicle and no session, standing in zone A1. */
-export function setParkingDefaults(api: MockApi) {
+export function serveParkingForm(api: MockApi) {
   api.setResponse('GET /vehicles', { items: [createVehicle()] });
   api.setResponse('GET /parking/zone-detection', {
     zone: createZone(),
     warning: null,
   });
-  setParkingSessions(api);
+  serveParkingSessions(api);
 }

@@ -6,9 +6,23 @@ import notifee, {
 } from '@notifee/react-native';
 import { createNotifications } from '../notifications';
 
-jest.mock('@notifee/react-native', () =>
-  jest.requireActual('@notifee/react-native/jest-mock')
-);
+jest.mock('@notifee/react-native', () => ({
+  __esModule: true,
+  default: {
+    createChannel: jest.fn(),
+    createTriggerNotification: jest.fn(),
+    getDisplayedNotifications: jest.fn(),
+    getInitialNotification: jest.fn(),
+    getNotificationSettings: jest.fn(),
+    getTriggerNotificationIds: jest.fn(),
+    isChannelBlocked: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+    onForegroundEvent: jest.fn(),
+  },
+  ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
+  ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
+  ...jest.requireActual('@notifee/react-native/dist/types/Trigger'),
+}));
 
 const library = notifee as unknown as Record<keyof typeof notifee, jest.Mock>;
 const SESSION_URL = 'drumo://parking?sessionId=1';
