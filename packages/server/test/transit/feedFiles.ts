@@ -1,11 +1,10 @@
 // Writes small GTFS feeds into a temporary directory that lasts for one test.
 import { createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import os from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { onTestFinished } from 'vitest';
 import yazl from 'yazl';
+import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
 
 /** Lines, raw bytes, or null to leave the file out. */
 export type FeedFiles = Record<string, string[] | Buffer | null>;
@@ -48,12 +47,6 @@ function listFiles(overrides: FeedFiles) {
       : content;
     return { name, bytes };
   });
-}
-
-async function createTemporaryDirectory(): Promise<string> {
-  const directory = await mkdtemp(path.join(os.tmpdir(), 'drumo-gtfs-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  return directory;
 }
 
 /** Returns a directory that holds BASE_FEED with `overrides` in `subdirectory`. */

@@ -48,6 +48,7 @@ describe('packaging', () => {
   it.each<[string, (lines: string[]) => string]>([
     ['a byte order mark', lines => `\uFEFF${lines.join('\n')}`],
     ['CRLF line endings', lines => `${lines.join('\r\n')}\r\n`],
+    ['CR line endings', lines => lines.join('\r')],
     ['blank lines', lines => lines.join('\n\n')],
     ['spaces around fields', lines => lines.join('\n').replaceAll(',', ' , ')],
   ])('reads files with %s', async (_name, encodeLines) => {

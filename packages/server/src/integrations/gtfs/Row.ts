@@ -26,9 +26,14 @@ export class Row {
   }
 
   rejectValue(column: string, expected: string): never {
-    const actual = this.columnIndexes.has(column)
-      ? JSON.stringify(this.getText(column))
-      : 'not a column of the header';
+    if (!this.columnIndexes.has(column)) {
+      const header = JSON.stringify([...this.columnIndexes.keys()].join());
+      throw new GtfsError(
+        this,
+        `column ${column} is missing from the comma-separated header ${header}`
+      );
+    }
+    const actual = JSON.stringify(this.getText(column));
     throw new GtfsError(this, `${column} is ${actual}, expected ${expected}`);
   }
 

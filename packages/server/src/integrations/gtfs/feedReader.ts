@@ -1,12 +1,13 @@
 // Streams a feed's CSV files row by row.
+import { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { CsvError, parse, type Options } from 'csv-parse';
+import { CsvError, Parser, type Options } from 'csv-parse';
 import type { FeedFile } from './feedSource.js';
 import { GtfsError } from './GtfsError.js';
 import { Row } from './Row.js';
 
 const CSV_OPTIONS: Options = {
-  record_delimiter: ['\r\n', '\n'],
+  record_delimiter: ['\r\n', '\n', '\r'],
   skip_empty_lines: true,
   skip_records_with_empty_values: true,
   // The specification's own sample omits trailing blank fields.
@@ -22,19 +23,40 @@ export interface FeedListeners {
 
 type RowHandler = (row: Row) => void;
 
-function createRowParser(fileName: string, handleRow: RowHandler) {
+interface NumberedRecord {
+  fields: string[];
+  line: number;
+}
+
+/** Numbers the records, at a fraction of the cost of the parser's `info` option. */
+class NumberingParser extends Parser {
+  override push(fields: string[] | null): boolean {
+    return super.push(fields && { fields, line: this.info.lines });
+  }
+}
+
+function createRowWriter(fileName: string, handleRow: RowHandler): Writable {
   let columnIndexes: Map<string, number> | undefined;
-  return parse({
-    ...CSV_OPTIONS,
-    on_record(fields, { lines }) {
-      if (columnIndexes) {
-        handleRow(new Row(fileName, lines, columnIndexes, fields));
-      } else {
-        columnIndexes = new Map(
-          fields.map((column, index) => [column.trim(), index])
-        );
+
+  function handleRecord({ fields, line }: NumberedRecord) {
+    if (columnIndexes) {
+      handleRow(new Row(fileName, line, columnIndexes, fields));
+    } else {
+      columnIndexes = new Map(
+        fields.map((column, index) => [column.trim(), index])
+      );
+    }
+  }
+
+  return new Writable({
+    objectMode: true,
+    write(record: NumberedRecord, _encoding, callback) {
+      try {
+        handleRecord(record);
+      } catch (error) {
+        return callback(error as Error);
       }
-      return null;
+      callback();
     },
   });
 }
@@ -67,7 +89,8 @@ export function createFeedReader(
     try {
       await pipeline(
         readText(file, fraction => listeners.onProgress?.(fileName, fraction)),
-        createRowParser(fileName, handleRow)
+        new NumberingParser(CSV_OPTIONS),
+        createRowWriter(fileName, handleRow)
       );
     } catch (error) {
       throw convertError(fileName, error as Error);

@@ -28,7 +28,7 @@ export async function readStops(reader: FeedReader): Promise<FeedStops> {
     if (locationType === 'other') return;
     const stop = {
       id: row.readUniqueId('stop_id', stopIndexes),
-      name: row.readText('stop_name'),
+      name: row.readMatch('stop_name', /^\P{Cc}+$/u, 'one line of text'),
       ...row.readCoordinates('stop_lat', 'stop_lon'),
       zoneId: row.getText('zone_id') || null,
       platformCode: row.getText('platform_code') || null,
