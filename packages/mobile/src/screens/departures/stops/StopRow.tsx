@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   Icon,
   List,
@@ -57,12 +57,17 @@ export function StopRow({ stop, position }: StopProps) {
     names: stop.lines.map(line => line.name).join(', '),
   });
 
+  function openStop() {
+    Keyboard.dismiss();
+    navigation.navigate('StopDetail', { stopId: stop.id });
+  }
+
   return (
     <Touchable
       aria-label={[stop.name, direction, distance, lines]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => navigation.navigate('StopDetail', { stopId: stop.id })}
+      onPress={openStop}
     >
       <Row>
         <View style={styles.details}>
