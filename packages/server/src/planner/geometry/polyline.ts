@@ -17,6 +17,8 @@ export interface PolylineColumns {
 export interface Projection extends Coordinates {
   /** The index of the segment's first point. */
   pointIndex: number;
+  /** The share of the segment that lies before the position. */
+  segmentFraction: number;
   gapMetres: number;
 }
 
@@ -72,6 +74,7 @@ export function projectOntoSegment(
     lat: startLat + fraction * segmentY,
     lon: startLon + (fraction * segmentX) / lonScale,
     pointIndex,
+    segmentFraction: fraction,
     gapMetres: Math.sqrt(gapX * gapX + gapY * gapY) * METRES_PER_DEGREE,
   };
 }

@@ -1,17 +1,17 @@
 // Journeys with at least one bus, reached and left on foot or by shared bike.
 import { assembleItinerary } from './assembleItinerary.js';
 import { getIdleSeconds } from './costs.js';
-import { getDuration, type Itinerary } from './Itinerary.js';
+import { getDuration, listBusSegments, type Itinerary } from './Itinerary.js';
 import type { JourneySearch } from './JourneySearch.js';
 import {
   listBikeLinks,
   listWalkLinks,
+  removePenalties,
   type StreetLink,
 } from './streetLinks.js';
 
 const USUAL_STOP_WALK_SECONDS = 20 * 60;
 export const MAX_STOP_WALK_SECONDS = 45 * 60;
-const HORIZON_SECONDS = 24 * 60 * 60;
 const MIN_WINDOW_SECONDS = 60 * 60;
 /** How far the window extends past the earliest possible arrival. */
 const WINDOW_MARGIN_SECONDS = 20 * 60;
@@ -26,40 +26,71 @@ function findItineraries(
   if (accessLinks.length === 0 || egressLinks.length === 0) return [];
   const { city, time } = search;
   return city.transit
-    .findPaths(search, {
-      accessLinks,
-      egressLinks,
-      time,
-      windowSeconds,
-      horizonSeconds: HORIZON_SECONDS,
-    })
+    .findPaths(search, { accessLinks, egressLinks, time, windowSeconds })
     .map(path => assembleItinerary(city, path, accessLinks, egressLinks));
 }
 
-/**
- * Searches a window that reaches past the earliest arrival, so that it holds
- * the next service even when that is tomorrow's first.
- */
-function searchWindow(search: JourneySearch, links: LinkPair): Itinerary[] {
-  const elapsedTimes = findItineraries(search, links, 0).map(
-    itinerary => getIdleSeconds(itinerary, search) + getDuration(itinerary)
-  );
-  if (elapsedTimes.length === 0) return [];
-
-  const windowSeconds = Math.max(
-    MIN_WINDOW_SECONDS,
-    Math.min(...elapsedTimes) + WINDOW_MARGIN_SECONDS
-  );
-  // Past the window, a later first bus might make the same transfer.
-  return findItineraries(search, links, windowSeconds).filter(
-    itinerary =>
-      itinerary.transferCount === 0 ||
-      getIdleSeconds(itinerary, search) < windowSeconds
-  );
+/** Returns the search that runs the other way, from the far end of `itinerary`. */
+function reverseSearch(
+  search: JourneySearch,
+  itinerary: Itinerary
+): JourneySearch {
+  const time = search.arriveBy ? itinerary.departure : itinerary.arrival;
+  return { ...search, time, arriveBy: !search.arriveBy };
 }
 
-function removePenalties(links: StreetLink[]): StreetLink[] {
-  return links.map(link => ({ ...link, penaltySeconds: 0 }));
+/**
+ * Finds the earliest arrival for each number of rides. As that may take an
+ * early bus only to wait, a reverse search adds the latest departure for it.
+ */
+function findEarliestItineraries(search: JourneySearch, links: LinkPair) {
+  const earliest = findItineraries(search, links, 0);
+  const postponed = earliest
+    .filter(itinerary => listBusSegments(itinerary.segments).length > 1)
+    .flatMap(itinerary =>
+      findItineraries(reverseSearch(search, itinerary), links, 0)
+    )
+    .filter(itinerary => getIdleSeconds(itinerary, search) >= 0);
+  return [...earliest, ...postponed];
+}
+
+/**
+ * Finds the quickest journeys however much they walk, and then those with less
+ * walking in a window that reaches past them, to tomorrow's first bus if need be.
+ */
+function searchOnFoot(search: JourneySearch, [access, egress]: LinkPair) {
+  const earliest = findEarliestItineraries(search, [
+    removePenalties(access),
+    removePenalties(egress),
+  ]);
+  if (earliest.length === 0) return [];
+
+  const elapsedSeconds = Math.min(
+    ...earliest.map(item => getIdleSeconds(item, search) + getDuration(item))
+  );
+  const windowSeconds = Math.max(
+    MIN_WINDOW_SECONDS,
+    elapsedSeconds + WINDOW_MARGIN_SECONDS
+  );
+  // Past the window, a later first bus might make the same transfer.
+  const inWindow = findItineraries(
+    search,
+    [access, egress],
+    windowSeconds
+  ).filter(
+    item =>
+      item.transferCount === 0 || getIdleSeconds(item, search) < windowSeconds
+  );
+  return [...earliest, ...inWindow];
+}
+
+function searchWithBike(search: JourneySearch, [access, egress]: LinkPair) {
+  const bikeAccess = listBikeLinks(search.city, search.origin, 'pickup');
+  const bikeEgress = listBikeLinks(search.city, search.destination, 'return');
+  return [
+    ...findEarliestItineraries(search, [bikeAccess, egress]),
+    ...findEarliestItineraries(search, [access, bikeEgress]),
+  ];
 }
 
 function listWalkLinkPair(
@@ -69,25 +100,6 @@ function listWalkLinkPair(
   return [
     listWalkLinks(city, origin, maxSeconds),
     listWalkLinks(city, destination, maxSeconds),
-  ];
-}
-
-/** The penalties find the journeys with little walking; the quickest need none. */
-function searchOnFoot(search: JourneySearch, [access, egress]: LinkPair) {
-  return [
-    ...searchWindow(search, [access, egress]),
-    ...searchWindow(search, [removePenalties(access), removePenalties(egress)]),
-  ];
-}
-
-function searchWithBike(search: JourneySearch, [access, egress]: LinkPair) {
-  const { city, origin, destination } = search;
-  return [
-    ...searchWindow(search, [listBikeLinks(city, origin, 'pickup'), egress]),
-    ...searchWindow(search, [
-      access,
-      listBikeLinks(city, destination, 'return'),
-    ]),
   ];
 }
 

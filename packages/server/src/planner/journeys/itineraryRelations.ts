@@ -38,7 +38,11 @@ function findLongestRide({ segments }: Itinerary): BusSegment | undefined {
 
 function usesMainVehicleOf(itinerary: Itinerary, other: Itinerary): boolean {
   const mainRun = findLongestRide(other)?.run;
-  return listBusSegments(itinerary.segments).some(({ run }) => run === mainRun);
+  return listBusSegments(itinerary.segments).some(
+    ({ run }) =>
+      run.tripIndex === mainRun?.tripIndex &&
+      run.serviceDay === mainRun.serviceDay
+  );
 }
 
 /** Variants differ only in how they reach or leave the same bus. */

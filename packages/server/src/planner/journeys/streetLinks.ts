@@ -93,6 +93,10 @@ export function listBikeLinks(
   return [...links.values()];
 }
 
+export function removePenalties(links: StreetLink[]): StreetLink[] {
+  return links.map(link => ({ ...link, penaltySeconds: 0 }));
+}
+
 function reverseSegment<Part extends StreetSegment>(segment: Part): Part {
   return { ...segment, from: segment.to, to: segment.from };
 }

@@ -54,6 +54,8 @@ export interface TransferTable {
 export interface Network {
   stopCount: number;
   routes: RaptorRoute[];
+  /** Numbers the positions of all routes: those of route `r` start at `[r]`. */
+  routeOffsets: Int32Array;
   calls: StopCalls;
   transfers: TransferTable;
 }

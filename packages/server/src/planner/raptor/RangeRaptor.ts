@@ -4,24 +4,28 @@ import { extractPath } from './extractPath.js';
 import { listDepartures } from './listDepartures.js';
 import type { Network } from './Network.js';
 import { relaxTransfers } from './relaxTransfers.js';
+import { RemainingRides } from './RemainingRides.js';
 import { createRounds, UNREACHED, type Round } from './Round.js';
-import { RouteQueue } from './RouteQueue.js';
-import { scanRoute } from './scanRoute.js';
+import { RouteScanner } from './RouteScanner.js';
 import type { TransitPath, TransitQuery } from './TransitQuery.js';
 
 export const MAX_RIDE_COUNT = 5;
+/** A path ends less than this long after the query's time. */
+export const HORIZON_SECONDS = 24 * 60 * 60;
 
 /** Owns the labels, and reuses their memory from one search to the next. */
 export class RangeRaptor {
   private readonly rounds: Round[];
-  private readonly queue: RouteQueue;
+  private readonly remainingRides: RemainingRides;
+  private readonly scanner: RouteScanner;
   /** Includes the penalty. UNREACHED for a stop without an egress link. */
   private readonly egressSeconds: Int32Array;
   private paths: TransitPath[] = [];
 
   constructor(private readonly network: Network) {
-    this.rounds = createRounds(network.stopCount, MAX_RIDE_COUNT);
-    this.queue = new RouteQueue(network);
+    this.rounds = createRounds(network, MAX_RIDE_COUNT);
+    this.remainingRides = new RemainingRides(network);
+    this.scanner = new RouteScanner(network, this.remainingRides);
     this.egressSeconds = new Int32Array(network.stopCount);
   }
 
@@ -46,10 +50,10 @@ export class RangeRaptor {
     return this.paths;
   }
 
-  private resetSearch({ egressLinks, time, horizonSeconds }: TransitQuery) {
+  private resetSearch({ egressLinks, time }: TransitQuery) {
     this.paths = [];
-    for (const round of this.rounds)
-      round.resetLabels(time + horizonSeconds + 1);
+    for (const round of this.rounds) round.resetLabels(time + HORIZON_SECONDS);
+    this.remainingRides.setDestination(egressLinks, MAX_RIDE_COUNT - 1);
     this.egressSeconds.fill(UNREACHED);
     for (const { stop, seconds, penaltySeconds } of egressLinks) {
       this.egressSeconds[stop] = seconds + penaltySeconds;
@@ -69,28 +73,11 @@ export class RangeRaptor {
       const round = this.rounds[rideCount]!;
       if (previous.markedStops.size === 0) break;
 
-      this.queue.collectRoutes(previous.markedStops);
-      this.scanQueuedRoutes(previous, round);
+      this.scanner.scanRoutes(previous, round);
       this.reachDestination(rideCount);
       if (round.next) relaxTransfers(this.network.transfers, round);
     }
     this.rounds[0]!.markedStops.clear();
-  }
-
-  private scanQueuedRoutes(previous: Round, round: Round): void {
-    const { routeIndexes, firstPositions } = this.queue;
-    round.alightedStops.clear();
-    for (let index = 0; index < routeIndexes.size; index++) {
-      const routeIndex = routeIndexes.members[index]!;
-      const route = this.network.routes[routeIndex]!;
-      scanRoute(
-        route,
-        routeIndex,
-        firstPositions[routeIndex]!,
-        previous,
-        round
-      );
-    }
   }
 
   /** Records a path if the round improves the arrival at the destination. */

@@ -1,4 +1,5 @@
 import { IndexSet } from './IndexSet.js';
+import type { Network } from './Network.js';
 
 /** Later than any time, and small enough to add a duration to in 32 bits. */
 export const UNREACHED = 2 ** 29;
@@ -12,6 +13,9 @@ export class Round {
   readonly alightTimes: Int32Array;
   readonly boardTimes: Int32Array;
   destinationTime = UNREACHED;
+  /** The earliest trip that has been ridden on from each position of each route. */
+  readonly riddenTrips: Int32Array;
+  readonly laterRoundCount: number;
 
   /** The stops whose alighting time the current departure has improved. */
   readonly alightedStops: IndexSet;
@@ -27,9 +31,11 @@ export class Round {
   readonly transferStops: Int32Array;
 
   constructor(
-    stopCount: number,
+    { stopCount, routeOffsets }: Network,
     readonly next: Round | undefined
   ) {
+    this.laterRoundCount = next ? next.laterRoundCount + 1 : 0;
+    this.riddenTrips = new Int32Array(routeOffsets.at(-1)!);
     this.alightTimes = new Int32Array(stopCount);
     this.boardTimes = new Int32Array(stopCount);
     this.alightedStops = new IndexSet(stopCount);
@@ -44,7 +50,29 @@ export class Round {
   resetLabels(destinationTime: number): void {
     this.alightTimes.fill(UNREACHED);
     this.boardTimes.fill(UNREACHED);
+    this.riddenTrips.fill(UNREACHED);
     this.destinationTime = destinationTime;
+  }
+
+  /** Returns the destination time of the round that has `rideCount` more rides. */
+  getDestinationTimeAfter(rideCount: number): number {
+    return rideCount === 0
+      ? this.destinationTime
+      : this.next!.getDestinationTimeAfter(rideCount - 1);
+  }
+
+  recordRide(
+    stop: number,
+    routeIndex: number,
+    trip: number,
+    boardPosition: number,
+    alightPosition: number
+  ): void {
+    this.alightedStops.add(stop);
+    this.routeIndexes[stop] = routeIndex;
+    this.trips[stop] = trip;
+    this.boardPositions[stop] = boardPosition;
+    this.alightPositions[stop] = alightPosition;
   }
 
   // A time that is possible with k rides is possible with more, so each
@@ -71,10 +99,10 @@ export class Round {
 }
 
 /** Returns rounds 0 to `maxRideCount`. */
-export function createRounds(stopCount: number, maxRideCount: number): Round[] {
+export function createRounds(network: Network, maxRideCount: number): Round[] {
   const rounds: Round[] = [];
   while (rounds.length <= maxRideCount) {
-    rounds.unshift(new Round(stopCount, rounds[0]));
+    rounds.unshift(new Round(network, rounds[0]));
   }
   return rounds;
 }

@@ -16,8 +16,6 @@ export interface TransitQuery {
   time: number;
   /** The range of departures to search. With 0 it is an earliest-arrival query. */
   windowSeconds: number;
-  /** Paths that end longer than this after `time` are not searched. */
-  horizonSeconds: number;
 }
 
 /** The part of a path on one vehicle. Positions index the trip's stop times. */

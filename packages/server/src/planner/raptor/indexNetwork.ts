@@ -46,5 +46,15 @@ export function indexNetwork(
   transfers: TransferTable
 ): Network {
   const stopCount = transfers.offsets.length - 1;
-  return { stopCount, routes, calls: indexCalls(routes, stopCount), transfers };
+  const routeOffsets = new Int32Array(routes.length + 1);
+  routes.forEach(({ stops }, index) => {
+    routeOffsets[index + 1] = routeOffsets[index]! + stops.length;
+  });
+  return {
+    stopCount,
+    routes,
+    routeOffsets,
+    calls: indexCalls(routes, stopCount),
+    transfers,
+  };
 }

@@ -1,5 +1,5 @@
 import type { Network } from './Network.js';
-import { findEarliestTrip } from './scanRoute.js';
+import { findEarliestTrip } from './findEarliestTrip.js';
 import type { TransitQuery } from './TransitQuery.js';
 
 /** Leaving the origin at `originTime` catches a trip at `stop` at `boardTime`. */

@@ -10,7 +10,7 @@ import {
 import type { StreetGraph } from './StreetGraph.js';
 
 /** A position on an edge. */
-export interface Snap extends Projection {
+export interface Snap extends Omit<Projection, 'segmentFraction'> {
   edge: number;
   /** The share of the edge's length that lies before the position. */
   fraction: number;

@@ -2,6 +2,11 @@ import type { ProductRow } from '../../db/tables/ticket.js';
 import { addMilliseconds, MINUTE_MS } from '../../helpers/time.js';
 import type { Journey } from '../../planner/journeys/Journey.js';
 
+type Product = Pick<
+  ProductRow,
+  'id' | 'priceMinor' | 'validityMinutes' | 'fareZones'
+>;
+
 interface SuggestedTicket {
   productId: string;
   priceMinor: number;
@@ -15,7 +20,7 @@ interface SuggestedTicket {
  */
 export function suggestTicket(
   journey: Journey,
-  products: ProductRow[]
+  products: Product[]
 ): SuggestedTicket | null {
   const firstRide = journey.legs.find(leg => leg.mode === 'bus');
   const lastRide = journey.legs.findLast(leg => leg.mode === 'bus');
