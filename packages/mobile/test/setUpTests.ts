@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -13,6 +14,9 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // Screens wait for real HTTP requests to the mock API.
 configure({ asyncUtilTimeout: 10_000 });
+
+// A response may arrive between two steps of a test.
+notifyManager.setNotifyFunction(notify => void act(notify));
 
 // The test renderer has no native views, and the bottom sheet warns without a handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({

@@ -44,9 +44,9 @@ export function createCityTimeFormatters(
     return format(parseISO(getCityDate(instant)), pattern, { locale });
   }
 
-  /** `11 January 2027` */
+  /** `11 January 2027`, with no line break after the day. */
   function formatLongDate(instant: Instant): string {
-    return formatDate(instant, 'd MMMM yyyy');
+    return formatDate(instant, 'd\u00a0MMMM yyyy');
   }
 
   /** `09:28` */

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Takes over Android's back button while `isEnabled` and the screen is focused. */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
-  const isActive = useIsFocused() && isEnabled;
+  const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
   // The newest listener runs first, so a render must not subscribe again.
   const handlePress = useEffectEvent(onPress);
 

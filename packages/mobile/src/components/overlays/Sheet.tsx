@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
 import { TRANSITION_DURATION_MS } from '../../theme';
@@ -51,6 +52,12 @@ export function Sheet({
   useBackButton(isOpen, () => {
     if (isDismissible) onBack();
   });
+
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
 
   if (!isMounted) return null;
 

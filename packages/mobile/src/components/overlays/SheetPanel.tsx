@@ -2,13 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import {
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -59,7 +53,6 @@ export function SheetPanel({
   const maxHeight = useWindowDimensions().height - topInset;
 
   useEffect(() => {
-    Keyboard.dismiss();
     if (isOpen) sheetRef.current?.expand();
     else sheetRef.current?.close();
   }, [isOpen]);

@@ -62,7 +62,7 @@ it('does not shift a calendar date by the time zone', () => {
     'America/Los_Angeles'
   );
 
-  expect(formatLongDate('2027-01-13')).toBe('13 ianuarie 2027');
+  expect(formatLongDate('2027-01-13')).toBe('13\u00a0ianuarie 2027');
 });
 
 it.each([

@@ -59,7 +59,7 @@ export const account = {
     title: 'Vehicles',
     add: 'Add a vehicle',
     emptyTitle: 'No vehicles yet',
-    emptyMessage: 'Save a plate to pay for parking in a few taps.',
+    emptyMessage: 'Save your plate once, then pay for parking in a few taps.',
     plate: 'Number plate',
     plateHint: 'Romanian or foreign, with or without spaces.',
     plateInvalid: 'A plate has 4 to 10 letters and digits.',

@@ -26,7 +26,7 @@ export const deletion = {
     retryLater_one: 'Try again once it has ended.',
     retryLater_other: 'Try again once they have ended.',
     inProgress: 'In progress',
-    endsAt: 'Ends at {{time}}',
+    endsAt: 'Active until {{time}}',
     settlesBy: 'Payment settles by {{time}}',
     names: {
       ticket: 'Ticket',

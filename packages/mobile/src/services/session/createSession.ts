@@ -40,9 +40,11 @@ export function createSession(device: Device, stores: Stores) {
     });
   }
 
+  /** Another id means that a failed keystore write left an earlier user's tokens. */
   function updateUser(user: User) {
-    if (stores.session.getState().user?.id !== user.id) return;
-    stores.session.setState({ user });
+    const isCurrentUser = stores.session.getState().user?.id === user.id;
+    if (isCurrentUser) stores.session.setState({ user });
+    else void expireSession();
   }
 
   /** For a refused refresh. Stored data stays, so tickets can still be shown. */

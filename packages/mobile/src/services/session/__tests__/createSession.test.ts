@@ -45,6 +45,14 @@ it("clears an expired session's data when another user signs in", async () => {
   expect(getHomeName()).toBeUndefined();
 });
 
+it("expires the session when the tokens turn out to be another user's", async () => {
+  const { session, stores } = await launchWithSavedHome();
+
+  session.updateUser(createUser({ id: createId(9) }));
+
+  expect(stores.session.getState().user).toBeNull();
+});
+
 describe('endSession', () => {
   it('leaves no personal data in storage or the keystore', async () => {
     const { session, device } = await launchWithSavedHome();
