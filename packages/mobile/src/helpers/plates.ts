@@ -3,12 +3,15 @@ const COUNTY_CODES =
 const ROMANIAN_PLATE_PATTERN = new RegExp(
   `^(${COUNTY_CODES})(\\d{2,3})([A-Z]{3})$`
 );
+const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
+const SEPARATOR_PATTERN = /[\s.,:_/·\u200b-\u2015-]/g;
 
 /** Converts typed text such as `bv-12 abc` to the stored form, `BV12ABC`. */
 export function normalizePlate(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\s.,:_/·\u0300-\u036f\u200b-\u2015-]/g, '')
+    .replace(DIACRITIC_PATTERN, '')
+    .replace(SEPARATOR_PATTERN, '')
     .toUpperCase();
 }
 
