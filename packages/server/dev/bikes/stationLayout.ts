@@ -9,7 +9,7 @@ import type { StationDefinition } from './fleet.js';
 
 const MAX_STATION_COUNT = 60;
 const SERVICE_RADIUS_METRES = 4500;
-const CENTRE_SPACING_METRES = 280;
+const CENTRE_SPACING_METRES = 300;
 const SPACING_GROWTH_PER_METRE = 0.08;
 const STOP_OFFSET_METRES = 20;
 
@@ -17,9 +17,9 @@ const STOP_OFFSET_METRES = 20;
 const EXCEPTIONS_BY_INDEX: Record<number, Partial<StationDefinition>> = {
   3: { bikeCount: 1 },
   4: { isOpen: false, bikeCount: 0 },
-  5: { reportAgeMinutes: 12 },
   6: { bikeCount: 0 },
   7: { capacity: 12, bikeCount: 12 },
+  8: { reportAgeMinutes: 12 },
 };
 
 interface Stop extends Coordinates {

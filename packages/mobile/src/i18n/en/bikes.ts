@@ -106,7 +106,7 @@ export const bikes = {
     freeCount_one: '{{count}} free',
     freeCount_other: '{{count}} free',
     anyDock: 'Dock the bike at any station to finish',
-    offline: "You're offline. Docking the bike still ends the ride.",
+    offline: "You're offline. Docking still ends the ride.",
     end: 'End ride',
     bannerHint: 'Opens Bikes',
   },

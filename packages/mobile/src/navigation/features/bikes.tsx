@@ -1,3 +1,4 @@
+import { RideHistoryScreen } from '../../screens/bikes/summary/RideHistoryScreen';
 import { RideSummaryScreen } from '../../screens/bikes/summary/RideSummaryScreen';
 import { BikeScannerScreen } from '../../screens/bikes/unlock/BikeScannerScreen';
 import { MODAL_SCREEN_OPTIONS, Stack } from '../Stack';
@@ -13,6 +14,7 @@ export const bikesScreens = (
       component={BikeScannerScreen}
       options={MODAL_SCREEN_OPTIONS}
     />
+    <Stack.Screen name="RideHistory" component={RideHistoryScreen} />
     <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
   </>
 );

@@ -1,7 +1,9 @@
+import { BicycleIcon } from 'phosphor-react-native/src/icons/Bicycle';
 import { View } from 'react-native';
+import { Icon, Text } from '../../../components';
 import type { BikeStation } from '../../../services/generated';
-import { createStylesHook, radius, spacing } from '../../../theme';
-import { BikeCountPill, StationCounts } from '../stations/StationCounts';
+import { createStylesHook, lightTheme, radius, spacing } from '../../../theme';
+import { MAX_PIN_FONT_SCALE, StationCounts } from '../stations/StationCounts';
 
 interface StationPinProps {
   station: BikeStation;
@@ -25,17 +27,23 @@ export function StationPin({ station, isSelected }: StationPinProps) {
   );
 }
 
-/** Several stations, drawn as a stack of pins with their total of bikes. */
+/** Several stations, drawn as a disc with their total of bikes. */
 export function ClusterPin({ bikeCount }: { bikeCount: number }) {
   const styles = useStyles();
+  const backgroundColor =
+    lightTheme.colors[bikeCount > 0 ? 'success' : 'textSecondary'];
   return (
-    <View style={styles.clusterFrame}>
-      <View style={[styles.surface, styles.rearPin]} />
-      <View style={[styles.surface, styles.frontPin]}>
-        <BikeCountPill
-          bikeCount={bikeCount}
-          color={bikeCount > 0 ? 'success' : 'textSecondary'}
-        />
+    <View style={styles.frame}>
+      <View style={[styles.surface, styles.disc, { backgroundColor }]}>
+        <Icon icon={BicycleIcon} size={14} color="white" weight="bold" />
+        <Text
+          variant="badge"
+          weight="bold"
+          color="white"
+          maxFontSizeMultiplier={MAX_PIN_FONT_SCALE}
+        >
+          {bikeCount}
+        </Text>
       </View>
     </View>
   );
@@ -45,7 +53,6 @@ export function ClusterPin({ bikeCount }: { bikeCount: number }) {
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   frame: { padding: 7 },
   selectedFrame: { padding: spacing.l },
-  clusterFrame: { padding: 10 },
   surface: {
     borderRadius: radius.pill,
     backgroundColor: colors.surfaceElevated,
@@ -53,6 +60,13 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   },
   closed: { backgroundColor: colors.surfaceMuted },
   selected: { transform: [{ scale: 1.2 }] },
-  rearPin: { position: 'absolute', top: 5, right: 5, bottom: 15, left: 15 },
-  frontPin: { padding: 3 },
+  disc: {
+    minWidth: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 3,
+    borderColor: colors.surfaceElevated,
+  },
 }));

@@ -4,7 +4,7 @@ import type { MapRegion } from '../../../device/MapView';
 import type { BikeStation } from '../../../services/generated';
 
 /** The space that one pin keeps to itself, in points. */
-const PIN_AREA = { width: 100, height: 46 };
+const PIN_AREA = { width: 88, height: 48 };
 /** Pins this fraction of the view beyond each edge are ready for a short pan. */
 const VIEW_MARGIN_FRACTION = 0.15;
 

@@ -6,7 +6,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { BikeStation } from '../../../services/generated';
 import { IconCaption } from '../IconCaption';
 import { joinDetails } from '../stations/describeStation';
-import { findNearestDock } from '../stations/stationRules';
+import { listNearestDocks } from '../stations/stationRules';
 
 export interface DockCaptionProps {
   stations: BikeStation[];
@@ -23,7 +23,8 @@ export function DockCaption({
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const station =
-    selectedStation ?? (position && findNearestDock(stations, position));
+    selectedStation ??
+    (position && listNearestDocks(stations, position)[0]?.station);
   if (!station) {
     return (
       <IconCaption icon={LetterCirclePIcon} text={t('bikes.ride.anyDock')} />

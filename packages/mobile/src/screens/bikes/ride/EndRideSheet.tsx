@@ -1,11 +1,8 @@
 // Ends a ride by hand, at a station found by location or picked from a list.
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  EmptyState,
-  ListCard,
   OfflineBanner,
   QueryFallback,
   Sheet,
@@ -16,22 +13,17 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { endBikeRide } from '../../../services/bikes';
-import type { BikeStation } from '../../../services/generated';
-import { StationRow } from '../stations/StationRow';
 import {
-  hasFreeDocks,
   isPositionPrecise,
   listReturnStations,
-  sortByDistance,
 } from '../stations/stationRules';
 import type { BikeStationsQuery } from '../stations/useBikeStations';
+import { NoStationNotice } from './NoStationNotice';
 import {
   NearbyStationChoice,
   StationSearchChoice,
 } from './ReturnStationChoice';
 import { useRideMutation } from './useRideMutation';
-
-const SUGGESTED_STATION_COUNT = 2;
 
 interface EndRideSheetProps {
   isOpen: boolean;
@@ -59,6 +51,7 @@ export function EndRideSheet({
   );
 
   const sheetProps = { ...props, title: t('bikes.end.title') };
+  // A closed sheet skips sorting the stations on each position update.
   if (!props.isOpen || !query.data) {
     return (
       <Sheet {...sheetProps}>
@@ -117,45 +110,5 @@ export function EndRideSheet({
         onSelect={setChosenId}
       />
     </Sheet>
-  );
-}
-
-interface NoStationNoticeProps {
-  stations: BikeStation[];
-  position: Position;
-  onShowStation: (stationId: string) => void;
-}
-
-function NoStationNotice({
-  stations,
-  position,
-  onShowStation,
-}: NoStationNoticeProps) {
-  const { t } = useTranslation();
-  const suggestions = sortByDistance(
-    stations.filter(hasFreeDocks),
-    position
-  ).slice(0, SUGGESTED_STATION_COUNT);
-
-  return (
-    <>
-      <EmptyState
-        isCompact
-        icon={MapPinIcon}
-        title={t('bikes.end.awayTitle')}
-        message={t('bikes.end.awayMessage')}
-      />
-      {suggestions.length > 0 && (
-        <ListCard>
-          {suggestions.map(item => (
-            <StationRow
-              key={item.station.stationId}
-              {...item}
-              onPress={() => onShowStation(item.station.stationId)}
-            />
-          ))}
-        </ListCard>
-      )}
-    </>
   );
 }

@@ -6,7 +6,7 @@ import { lightTheme, radius, spacing, type ColorName } from '../../../theme';
 import { hasBikes } from './stationRules';
 
 const LOW_BIKE_COUNT = 2;
-const MAX_FONT_SCALE = 1.2;
+export const MAX_PIN_FONT_SCALE = 1.2;
 
 interface BikeCountPillProps {
   bikeCount: number;
@@ -24,7 +24,7 @@ function getAvailabilityColor(station: BikeStation): ColorName {
   return station.bikesAvailable <= LOW_BIKE_COUNT ? 'warning' : 'success';
 }
 
-export function BikeCountPill({ bikeCount, color }: BikeCountPillProps) {
+function BikeCountPill({ bikeCount, color }: BikeCountPillProps) {
   // White text needs the light theme's darker fills in both themes.
   const backgroundColor = lightTheme.colors[color];
   return (
@@ -34,7 +34,7 @@ export function BikeCountPill({ bikeCount, color }: BikeCountPillProps) {
         variant="label"
         weight="bold"
         color="white"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PIN_FONT_SCALE}
       >
         {bikeCount}
       </Text>
@@ -62,7 +62,7 @@ export function StationCounts({
         variant="caption"
         weight="medium"
         color="textSecondary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PIN_FONT_SCALE}
         style={!station.isReturning && styles.unavailable}
       >
         P {station.docksAvailable}

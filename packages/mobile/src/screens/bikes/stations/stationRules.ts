@@ -8,7 +8,7 @@ const MAX_DATA_AGE_MS = 5 * MINUTE_MS;
 const STATION_RADIUS_METRES = 75;
 const MAX_POSITION_ERROR_METRES = 150;
 
-export interface StationDistance {
+interface StationDistance {
   station: BikeStation;
   distanceMetres: number;
 }
@@ -47,11 +47,11 @@ export function sortByName(stations: BikeStation[]): BikeStation[] {
   );
 }
 
-export function findNearestDock(
+export function listNearestDocks(
   stations: BikeStation[],
   origin: MapPoint
-): BikeStation | undefined {
-  return sortByDistance(stations.filter(hasFreeDocks), origin)[0]?.station;
+): StationDistance[] {
+  return sortByDistance(stations.filter(hasFreeDocks), origin);
 }
 
 /** False for a fix that cannot tell neighbouring stations apart. */

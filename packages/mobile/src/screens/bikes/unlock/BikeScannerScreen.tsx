@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Card,
   EmptyState,
   OfflineBanner,
   QueryFallback,
@@ -68,9 +67,7 @@ export function BikeScannerScreen({ route }: StackScreenProps<'BikeScanner'>) {
             isPaused={isEnteringNumber}
             onUnavailable={() => setIsCameraUnavailable(true)}
           />
-          <Card>
-            <ChargeCaptions tariff={tariff} />
-          </Card>
+          <ChargeCaptions tariff={tariff} />
         </>
       )}
       <BikeNumberSheet

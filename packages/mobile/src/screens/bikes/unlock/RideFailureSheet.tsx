@@ -23,9 +23,7 @@ export function RideFailureSheet() {
   return (
     <Sheet
       isOpen={ride?.status === 'failed'}
-      title={t(
-        ride?.startedAt ? 'bikes.failure.cancelledTitle' : 'bikes.failure.title'
-      )}
+      title={ride ? describeFailure(t, ride).outcome : ''}
       onClose={closeSheet}
     >
       {ride && <FailureDetail ride={ride} onClose={closeSheet} />}
