@@ -151,10 +151,17 @@ export async function deleteOldCardSetups(
     .where('createdAt', '<', cutoff)
     .execute();
   for (const setup of setups) {
-    await syncCardSetup(context, setup);
-    await database
-      .deleteFrom('cardSetups')
-      .where('id', '=', setup.id)
-      .execute();
+    try {
+      await syncCardSetup(context, setup);
+      await database
+        .deleteFrom('cardSetups')
+        .where('id', '=', setup.id)
+        .execute();
+    } catch (error) {
+      context.logger.warn(
+        { err: error },
+        `Card setup ${setup.id} is kept for the next run`
+      );
+    }
   }
 }

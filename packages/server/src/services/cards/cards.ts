@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '../../db/database.js';
+import { prepareQuery } from '../../db/preparedQueries.js';
 import type { PaymentMethodRow } from '../../db/tables/payment.js';
 import { NotFoundError, UnprocessableError } from '../../errors/ApiError.js';
 import type { ServiceContext } from '../context.js';
@@ -9,7 +10,7 @@ export interface Card extends PaymentMethodRow {
   customerRef: string;
 }
 
-function selectCards(database: Database, userId: string) {
+function selectCards(database: Database) {
   return database
     .selectFrom('paymentMethods as cards')
     .innerJoin(
@@ -18,8 +19,7 @@ function selectCards(database: Database, userId: string) {
       'cards.userId'
     )
     .selectAll('cards')
-    .select('customers.providerRef as customerRef')
-    .where('cards.userId', '=', userId);
+    .select('customers.providerRef as customerRef');
 }
 
 export function isUsableCard(card: PaymentMethodRow, now: Date): boolean {
@@ -28,20 +28,27 @@ export function isUsableCard(card: PaymentMethodRow, now: Date): boolean {
 
 /** Returns the rider's cards, oldest first. */
 export function listCards(database: Database, userId: string): Promise<Card[]> {
-  return selectCards(database, userId)
+  return selectCards(database)
+    .where('cards.userId', '=', userId)
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
 }
 
-export function findCard(
+const selectCard = prepareQuery<{ userId: string; cardId: string }>()(
+  (database, bindValue) =>
+    selectCards(database)
+      .where('cards.userId', '=', bindValue('userId'))
+      .where('id', '=', bindValue('cardId'))
+);
+
+export async function findCard(
   database: Database,
   userId: string,
   cardId: string
 ): Promise<Card | undefined> {
-  return selectCards(database, userId)
-    .where('id', '=', cardId)
-    .executeTakeFirst();
+  const [card] = await selectCard(database, { userId, cardId });
+  return card;
 }
 
 export async function getCard(

@@ -1,5 +1,8 @@
+import type { Insertable } from 'kysely';
 import type { Localized } from '../../config/language.js';
 import { CURRENCY } from '../../config/paymentConfig.js';
+import { getFirstRow, prepareQuery } from '../../db/preparedQueries.js';
+import type { Schema } from '../../db/schema.js';
 import type {
   OrderLine,
   OrderRow,
@@ -35,29 +38,51 @@ export function calculateTotal(lines: OrderLine[]): number {
   );
 }
 
-export function insertOrder(
+const insertOrderRow = prepareQuery<
+  Omit<Insertable<Schema['orders']>, 'status' | 'currency'>
+>()((database, bindValue) =>
+  database
+    .insertInto('orders')
+    .values({
+      userId: bindValue('userId'),
+      type: bindValue('type'),
+      status: 'created',
+      amountMinor: bindValue('amountMinor'),
+      currency: CURRENCY,
+      vatPercent: bindValue('vatPercent'),
+      lines: bindValue('lines'),
+      details: bindValue('details'),
+      idempotencyKey: bindValue('idempotencyKey'),
+      requestHash: bindValue('requestHash'),
+      providerRef: bindValue('providerRef'),
+      paymentMethodId: bindValue('paymentMethodId'),
+      card: bindValue('card'),
+      pageOptions: bindValue('pageOptions'),
+      createdAt: bindValue('createdAt'),
+      expiresAt: bindValue('expiresAt'),
+      nextCheckAt: bindValue('nextCheckAt'),
+    })
+    .returningAll()
+);
+
+export async function insertOrder(
   { transaction, now, config }: OrderScope,
   { type, lines, details }: OrderContent,
   { card, ...payer }: Payer
 ): Promise<OrderRow> {
-  return transaction
-    .insertInto('orders')
-    .values({
-      ...payer,
-      type,
-      status: 'created',
-      amountMinor: calculateTotal(lines),
-      currency: CURRENCY,
-      vatPercent: getVatRates(config)[type],
-      lines: JSON.stringify(lines),
-      details,
-      providerRef: generateProviderRef('payment'),
-      paymentMethodId: card?.id,
-      card: card && { brand: card.brand, last4: card.last4 },
-      createdAt: now,
-      expiresAt: addMilliseconds(now, ORDER_LIFETIME_MS),
-      nextCheckAt: getNextCheckTime(now),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const rows = await insertOrderRow(transaction, {
+    ...payer,
+    type,
+    amountMinor: calculateTotal(lines),
+    vatPercent: getVatRates(config)[type],
+    lines: JSON.stringify(lines),
+    details,
+    providerRef: generateProviderRef('payment'),
+    paymentMethodId: card?.id,
+    card: card && { brand: card.brand, last4: card.last4 },
+    createdAt: now,
+    expiresAt: addMilliseconds(now, ORDER_LIFETIME_MS),
+    nextCheckAt: getNextCheckTime(now),
+  });
+  return getFirstRow(rows);
 }

@@ -1,27 +1,40 @@
 import type { Transaction } from '../../db/database.js';
+import { getFirstRow, prepareQuery } from '../../db/preparedQueries.js';
 import type { OrderRow } from '../../db/tables/payment.js';
 
-/** Locks the order's user, unless erased, and then the order. */
-export async function findAndLockOrder(
+/** The subquery locks the user before the outer query locks the order. */
+function prepareLockQuery(column: 'id' | 'providerRef') {
+  return prepareQuery<{ value: string }>()((database, bindValue) =>
+    database
+      .selectFrom('orders')
+      .selectAll()
+      .select(builder =>
+        builder
+          .selectFrom('users')
+          .select('users.id')
+          .whereRef('users.id', '=', 'orders.userId')
+          .forNoKeyUpdate()
+          .as('lockedUserId')
+      )
+      .where(column, '=', bindValue('value'))
+      .forNoKeyUpdate()
+  );
+}
+
+const lockById = prepareLockQuery('id');
+const lockByProviderRef = prepareLockQuery('providerRef');
+
+export async function lockOrderOfPayment(
   transaction: Transaction,
-  column: 'id' | 'providerRef',
-  value: string
+  paymentRef: string
 ): Promise<OrderRow | undefined> {
-  const orderQuery = transaction.selectFrom('orders').where(column, '=', value);
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', orderQuery.select('userId'))
-    .forNoKeyUpdate()
-    .execute();
-  return orderQuery.selectAll().forNoKeyUpdate().executeTakeFirst();
+  const [order] = await lockByProviderRef(transaction, { value: paymentRef });
+  return order;
 }
 
 export async function lockOrder(
   transaction: Transaction,
   orderId: string
 ): Promise<OrderRow> {
-  const order = await findAndLockOrder(transaction, 'id', orderId);
-  if (!order) throw new Error(`Order ${orderId} does not exist`);
-  return order;
+  return getFirstRow(await lockById(transaction, { value: orderId }));
 }

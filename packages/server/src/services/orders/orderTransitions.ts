@@ -1,11 +1,12 @@
 // Every way out of the `created` status. Each runs under the order's row lock and
 // is idempotent, so results may arrive repeatedly, late and in any order.
 import { sql } from 'kysely';
+import { getFirstRow, prepareQuery } from '../../db/preparedQueries.js';
 import type { OrderFailureReason, OrderRow } from '../../db/tables/payment.js';
 import type { GatewayPayment } from '../../integrations/payments/PaymentGateway.js';
 import type { ServiceContext } from '../context.js';
 import type { OrderFulfilment, OrderScope } from './OrderFulfilment.js';
-import { findAndLockOrder, lockOrder } from './orderLocks.js';
+import { lockOrder, lockOrderOfPayment } from './orderLocks.js';
 import { updateOrder } from './orderQueries.js';
 import { refundFailedOrder } from './refunds.js';
 import { runInScope } from './runInScope.js';
@@ -47,15 +48,25 @@ async function markFailed(
   return failedOrder;
 }
 
-function markPaid({ scope, order }: Transition): Promise<OrderRow> {
-  return updateOrder(scope.transaction, order.id, {
-    ...CLOSED_ORDER_COLUMNS,
-    status: 'paid',
-    chargedMinor: order.amountMinor,
-    receiptNumber: sql`nextval('receipt_numbers')`,
-    paidAt: scope.now,
-    nextCheckAt: null,
-  });
+const updateToPaid = prepareQuery<{ orderId: string; now: Date }>()(
+  (database, bindValue) =>
+    database
+      .updateTable('orders')
+      .set({
+        ...CLOSED_ORDER_COLUMNS,
+        status: 'paid',
+        chargedMinor: sql`amount_minor`,
+        receiptNumber: sql`nextval('receipt_numbers')`,
+        paidAt: bindValue('now'),
+        nextCheckAt: null,
+      })
+      .where('id', '=', bindValue('orderId'))
+      .returningAll()
+);
+
+async function markPaid({ scope, order }: Transition): Promise<OrderRow> {
+  const values = { orderId: order.id, now: scope.now };
+  return getFirstRow(await updateToPaid(scope.transaction, values));
 }
 
 /** Captured money either buys the order or is refunded, in this one transaction. */
@@ -87,7 +98,7 @@ async function applyFailure(
 
 async function applyChallenge(
   { scope, order }: Transition,
-  challengeUrl: string | null
+  challengeUrl: string
 ): Promise<OrderRow> {
   const hasChanged =
     order.status === 'created' && order.challengeUrl !== challengeUrl;
@@ -108,7 +119,8 @@ function applyState(transition: Transition, payment: GatewayPayment) {
     case 'requires_challenge':
       return applyChallenge(transition, payment.challengeUrl);
     case 'processing':
-      return applyChallenge(transition, null);
+      // The event may be older than a challenge that the rider is answering.
+      return order;
   }
 }
 
@@ -130,9 +142,8 @@ export function applyPayment(
   payment: GatewayPayment
 ): Promise<OrderRow | undefined> {
   return runInScope(context, async scope => {
-    const order = await findAndLockOrder(
+    const order = await lockOrderOfPayment(
       scope.transaction,
-      'providerRef',
       payment.paymentRef
     );
     if (!order) return undefined;

@@ -41,7 +41,7 @@ interface OrderRequest {
   /** What is bought. A key that is reused with other parameters is refused. */
   parameters: { action: string } & Record<string, string | number>;
   fulfilment: OrderFulfilment;
-  /** Validates and prices the purchase, with the user locked. A replay skips it. */
+  /** Validates and prices the purchase, with the user locked. A replay rolls it back. */
   prepareOrder: (scope: OrderScope) => OrderDraft | Promise<OrderDraft>;
 }
 
@@ -75,21 +75,10 @@ function assertExpectedAmount(draft: OrderDraft, payment: RiderPayment): void {
   }
 }
 
-async function storeOrder(
-  scope: OrderScope,
-  request: OrderRequest
-): Promise<StoredOrder> {
+async function storeOrder(scope: OrderScope, request: OrderRequest) {
   const { transaction, now, config } = scope;
   const { userId, idempotencyKey, paymentMethodId } = request.payment;
-  const requestHash = hashRequest(request);
   const user = await lockActiveUser(transaction, userId);
-
-  const existing = await findOrderByKey(transaction, userId, idempotencyKey);
-  if (existing) {
-    assertSameRequest(existing, requestHash);
-    return { isReplay: true, order: existing };
-  }
-
   const card = await getUsableCard(transaction, userId, paymentMethodId, now);
   const draft = await request.prepareOrder(scope);
   assertExpectedAmount(draft, request.payment);
@@ -97,11 +86,37 @@ async function storeOrder(
     userId,
     card,
     idempotencyKey,
-    requestHash,
+    requestHash: hashRequest(request),
     pageOptions: buildPageOptions(config, user),
   });
   await draft.reserveItems(order);
-  return { isReplay: false, order, card };
+  return { order, card };
+}
+
+/**
+ * A repeated request cannot be stored: a rule refuses it, or else the key's
+ * unique constraint does. Its answer is the order that holds the key.
+ */
+async function storeOrReplayOrder(
+  context: PaymentContext,
+  request: OrderRequest
+): Promise<StoredOrder> {
+  try {
+    const stored = await runInScope(context, scope =>
+      storeOrder(scope, request)
+    );
+    return { isReplay: false, ...stored };
+  } catch (error) {
+    const { userId, idempotencyKey } = request.payment;
+    const order = await findOrderByKey(
+      context.database,
+      userId,
+      idempotencyKey
+    );
+    if (!order) throw error;
+    assertSameRequest(order, hashRequest(request));
+    return { isReplay: true, order };
+  }
 }
 
 /** Returns the order: paid, failed, or still `created` while its result is unknown. */
@@ -109,7 +124,7 @@ export async function placeOrder(
   context: PaymentContext,
   request: OrderRequest
 ): Promise<OrderRow> {
-  const stored = await runInScope(context, scope => storeOrder(scope, request));
+  const stored = await storeOrReplayOrder(context, request);
   const order = stored.isReplay
     ? stored.order
     : await submitRiderPayment(context, request.fulfilment, stored);

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.js';
+import { prepareQuery } from '../../db/preparedQueries.js';
 import type { ProductRow } from '../../db/tables/ticket.js';
 import { ConflictError, NotFoundError } from '../../errors/ApiError.js';
 
@@ -12,17 +13,23 @@ export function listProducts(database: Database): Promise<ProductRow[]> {
     .execute();
 }
 
-export function getProduct(
+const selectProduct = prepareQuery<{ productId: string }>()(
+  (database, bindValue) =>
+    database
+      .selectFrom('products')
+      .selectAll()
+      .where('id', '=', bindValue('productId'))
+);
+
+export async function getProduct(
   database: Database,
   productId: string
 ): Promise<ProductRow> {
-  return database
-    .selectFrom('products')
-    .selectAll()
-    .where('id', '=', productId)
-    .executeTakeFirstOrThrow(
-      () => new NotFoundError('not_found', `Product ${productId} not found`)
-    );
+  const [product] = await selectProduct(database, { productId });
+  if (!product) {
+    throw new NotFoundError('not_found', `Product ${productId} not found`);
+  }
+  return product;
 }
 
 export function assertOnSale(product: Pick<ProductRow, 'id' | 'active'>): void {

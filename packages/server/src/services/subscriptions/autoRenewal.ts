@@ -4,6 +4,7 @@ import { findUsableCard } from '../cards/cards.js';
 import type { ServiceContext } from '../context.js';
 import { runInScope } from '../orders/runInScope.js';
 import { lockActiveUser } from '../users/userLocks.js';
+import { updatePriceAnnouncement } from './subscriptionMaintenance.js';
 import { assertRenewable } from './subscriptionOrders.js';
 import {
   getSubscription,
@@ -40,6 +41,7 @@ export function resumeRenewal(
       );
     }
     await updateSubscription(transaction, id, { autoRenew: true });
+    await updatePriceAnnouncement(scope, subscription);
   });
 }
 

@@ -34,11 +34,14 @@ export async function closeLapsedSubscription(
   }
 }
 
+/** A subscription in its grace period keeps those days, and then expires. */
 async function stopWithdrawnRenewal(
   scope: OrderScope,
   subscription: Subscription
 ): Promise<void> {
   const { id, periodEnd, priceMinor } = subscription;
+  if (periodEnd < getToday(scope)) return;
+
   await updateSubscription(scope.transaction, id, { autoRenew: false });
   await queueSubscriptionMail(scope, subscription, {
     kind: 'withdrawn',
@@ -47,7 +50,7 @@ async function stopWithdrawnRenewal(
   });
 }
 
-async function updatePriceAnnouncement(
+export async function updatePriceAnnouncement(
   scope: OrderScope,
   subscription: Subscription
 ): Promise<void> {

@@ -42,10 +42,12 @@ export function getPeriodStart(
   return addDays(startDate, elapsedDayCount - (elapsedDayCount % periodDays));
 }
 
-/** A lower catalogue price applies at once, and a higher one only as announced. */
+/** While it auto-renews, a higher catalogue price applies only as announced. */
 export function getRenewalPrice(
   subscription: SubscriptionRow & { cataloguePriceMinor: number }
 ): number {
+  if (!subscription.autoRenew) return subscription.cataloguePriceMinor;
+
   const { announcedPriceMinor, announcedPriceDate, periodEnd } = subscription;
   const agreedPriceMinor =
     announcedPriceMinor && announcedPriceDate && announcedPriceDate <= periodEnd

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
+import { prepareQuery } from '../../db/preparedQueries.js';
 import type { OrderRow } from '../../db/tables/payment.js';
-import type { ProductRow } from '../../db/tables/ticket.js';
+import type { ProductRow, TicketRow } from '../../db/tables/ticket.js';
 import type { OrderScope, PaymentContext } from '../orders/OrderFulfilment.js';
 import {
   placeOrder,
@@ -15,6 +17,27 @@ interface TicketPurchase {
   quantity: number;
 }
 
+const TICKET_COLUMNS = [
+  'userId',
+  'orderId',
+  'productId',
+  'priceMinor',
+  'validityMinutes',
+  'purchasedAt',
+] as const;
+
+const insertPendingTickets = prepareQuery<
+  Pick<TicketRow, (typeof TICKET_COLUMNS)[number]> & { quantity: number }
+>()((database, bindValue) =>
+  database
+    .insertInto('tickets')
+    .columns([...TICKET_COLUMNS, 'status'])
+    .expression(
+      sql`select ${sql.join(TICKET_COLUMNS.map(bindValue))}, 'pending'
+        from generate_series(1, ${bindValue('quantity')})`
+    )
+);
+
 function prepareTicketOrder(
   { transaction, now }: OrderScope,
   { payment, product, quantity }: TicketPurchase
@@ -24,23 +47,19 @@ function prepareTicketOrder(
   if (!validityMinutes) {
     throw new Error(`Product ${product.id} has no validityMinutes`);
   }
-  const buildTicket = (orderId: string) => ({
-    userId: payment.userId,
-    orderId,
-    productId: product.id,
-    status: 'pending' as const,
-    priceMinor,
-    validityMinutes,
-    purchasedAt: now,
-  });
   return {
     type: 'ticket',
     lines: [{ description: name, quantity, unitPriceMinor: priceMinor }],
     reserveItems: order =>
-      transaction
-        .insertInto('tickets')
-        .values(Array.from({ length: quantity }, () => buildTicket(order.id)))
-        .execute(),
+      insertPendingTickets(transaction, {
+        userId: payment.userId,
+        orderId: order.id,
+        productId: product.id,
+        priceMinor,
+        validityMinutes,
+        purchasedAt: now,
+        quantity,
+      }),
   };
 }
 

@@ -1,6 +1,20 @@
 import { sql } from 'kysely';
+import { prepareQuery } from '../../db/preparedQueries.js';
 import type { OrderRow } from '../../db/tables/payment.js';
 import type { OrderFulfilment } from '../orders/OrderFulfilment.js';
+
+const activateTickets = prepareQuery<{ orderId: string; now: Date }>()(
+  (database, bindValue) =>
+    database
+      .updateTable('tickets')
+      .set({
+        status: 'active',
+        purchasedAt: bindValue('now'),
+        validFrom: bindValue('now'),
+        validUntil: sql`${bindValue('now')}::timestamptz + make_interval(mins => validity_minutes)`,
+      })
+      .where('orderId', '=', bindValue('orderId'))
+);
 
 function countRefundedTickets({ lines: [line], refundedMinor }: OrderRow) {
   return line ? Math.floor(refundedMinor / line.unitPriceMinor) : 0;
@@ -9,16 +23,7 @@ function countRefundedTickets({ lines: [line], refundedMinor }: OrderRow) {
 export const ticketFulfilment: OrderFulfilment = {
   /** Validity starts when the payment is confirmed. */
   async fulfilOrder({ transaction, now }, order) {
-    await transaction
-      .updateTable('tickets')
-      .set({
-        status: 'active',
-        purchasedAt: now,
-        validFrom: now,
-        validUntil: sql`${now}::timestamptz + make_interval(mins => validity_minutes)`,
-      })
-      .where('orderId', '=', order.id)
-      .execute();
+    await activateTickets(transaction, { orderId: order.id, now });
     return 'fulfilled';
   },
 

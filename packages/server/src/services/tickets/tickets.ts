@@ -1,7 +1,8 @@
-import { sql, type InferResult } from 'kysely';
+import { sql, type Expression, type InferResult } from 'kysely';
 import type { Config } from '../../config/config.js';
 import type { Database } from '../../db/database.js';
 import { fetchPage, type Cursor } from '../../db/pagination.js';
+import { prepareQuery } from '../../db/preparedQueries.js';
 import type { TicketRow } from '../../db/tables/ticket.js';
 import { NotFoundError } from '../../errors/ApiError.js';
 import type { ServiceContext } from '../context.js';
@@ -28,9 +29,18 @@ export function selectTickets(database: Database) {
 type Ticket = InferResult<ReturnType<typeof selectTickets>>[number];
 
 /** Pending or valid. The `coalesce` expression is the one that is indexed. */
-function isCurrentTicket(now: Date) {
+function isCurrentTicket(now: Date | Expression<Date>) {
   return sql<boolean>`(coalesce(valid_until, 'infinity') >= ${now} and status <> 'refunded')`;
 }
+
+const selectCurrentTickets = prepareQuery<{ userId: string; now: Date }>()(
+  (database, bindValue) =>
+    selectTickets(database)
+      .where('userId', '=', bindValue('userId'))
+      .where(isCurrentTicket(bindValue('now')))
+      .orderBy('purchasedAt', 'desc')
+      .orderBy('tickets.id')
+);
 
 export function getTicketStatus({ status, validUntil }: TicketRow, now: Date) {
   const isExpired = status === 'active' && validUntil && now > validUntil;
@@ -62,16 +72,12 @@ export async function listTickets(
   const now = clock.getCurrentTime();
   const describeTickets = (tickets: Ticket[]) =>
     tickets.map(ticket => describeTicket(config, ticket, now));
-  const query = selectTickets(database).where('userId', '=', userId);
-
   if (segment === 'active') {
-    const tickets = await query
-      .where(isCurrentTicket(now))
-      .orderBy('purchasedAt', 'desc')
-      .orderBy('tickets.id')
-      .execute();
+    const tickets = await selectCurrentTickets(database, { userId, now });
     return { items: describeTickets(tickets) };
   }
+
+  const query = selectTickets(database).where('userId', '=', userId);
   const page = await fetchPage(
     segment === 'history'
       ? query.where(builder => builder.not(isCurrentTicket(now)))
