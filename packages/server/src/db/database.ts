@@ -6,6 +6,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { enablePreparedStatements } from './preparedQueries.js';
 import type { Schema } from './schema.js';
 
 /** The connection pool or an open transaction. */
@@ -48,7 +49,9 @@ export function createDatabase(
   logger: Logger
 ): Database {
   return new Kysely<Schema>({
-    dialect: new PostgresDialect({ pool: createPool(config, logger) }),
+    dialect: new PostgresDialect({
+      pool: enablePreparedStatements(createPool(config, logger)),
+    }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

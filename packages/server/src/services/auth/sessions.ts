@@ -1,5 +1,6 @@
 // An auth session is one sign-in on one device, with its rotating refresh tokens.
 import type { Database, Transaction } from '../../db/database.js';
+import { prepareQuery } from '../../db/preparedQueries.js';
 import type { SignInMethod, UserRow } from '../../db/tables/account.js';
 import { UnauthorizedError } from '../../errors/ApiError.js';
 import { generateToken, hashToken } from '../../helpers/secrets.js';
@@ -105,16 +106,21 @@ export async function refreshSession(
   return grant;
 }
 
-export function findSessionUser(
+const selectSessionUser = prepareQuery<{ sessionId: string }>()(
+  (database, bindValue) =>
+    database
+      .selectFrom('authSessions')
+      .innerJoin('users', 'users.id', 'authSessions.userId')
+      .select('users.deletionRequestedAt')
+      .where('authSessions.id', '=', bindValue('sessionId'))
+);
+
+export async function findSessionUser(
   { database }: ServiceContext,
   sessionId: string
 ) {
-  return database
-    .selectFrom('authSessions')
-    .innerJoin('users', 'users.id', 'authSessions.userId')
-    .select('users.deletionRequestedAt')
-    .where('authSessions.id', '=', sessionId)
-    .executeTakeFirst();
+  const [user] = await selectSessionUser(database, { sessionId });
+  return user;
 }
 
 export async function revokeSession(

@@ -1,5 +1,6 @@
 // The user's row is the lock that makes a purchase and a deletion request exclusive.
 import type { Transaction } from '../../db/database.js';
+import { getFirstRow, prepareQuery } from '../../db/preparedQueries.js';
 import type { UserRow } from '../../db/tables/account.js';
 import { ForbiddenError } from '../../errors/ApiError.js';
 
@@ -14,17 +15,21 @@ export function assertNoPendingDeletion({
   }
 }
 
+const selectUserForUpdate = prepareQuery<{ userId: string }>()(
+  (database, bindValue) =>
+    database
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', bindValue('userId'))
+      .forNoKeyUpdate()
+);
+
 /** Serialises one user's transactions. Take it before any other row lock. */
-export function lockUser(
+export async function lockUser(
   transaction: Transaction,
   userId: string
 ): Promise<UserRow> {
-  return transaction
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  return getFirstRow(await selectUserForUpdate(transaction, { userId }));
 }
 
 /** The first statement of a transaction that starts an order, session or ride. */
