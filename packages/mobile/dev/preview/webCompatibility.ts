@@ -39,11 +39,19 @@ function emulateFontScale(fontScale: number) {
   });
 }
 
+/** A browser scrolls a clipped view to reveal a child; a phone never does. */
+function resetClippedScroll({ target }: Event) {
+  if (!(target instanceof HTMLDivElement)) return;
+  const { overflowX, overflowY } = getComputedStyle(target);
+  if (overflowX === 'hidden' && overflowY === 'hidden') target.scrollTop = 0;
+}
+
 export function applyWebCompatibility(): void {
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.activeElement,
   });
+  window.addEventListener('scroll', resetClippedScroll, { capture: true });
   const { fontScale } = useSettings.getState();
   if (fontScale !== 1) emulateFontScale(fontScale);
 }

@@ -1,8 +1,8 @@
 // The browser's stand-in for each capability of a phone.
 import type { Device } from '../../../src/device/Device';
 import { systemClock } from '../../../src/device/DeviceClock';
-import { PreviewMapView } from '../map/PreviewMapView';
 import { useSettings } from '../settingsStore';
+import { DeferredMapView } from './DeferredMapView';
 import { previewCamera, PreviewQrScanner } from './previewCamera';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewGradient } from './PreviewGradient';
@@ -45,7 +45,7 @@ export const previewDevice: Device = {
   storage: previewStorage,
   DateTimePicker: PreviewDateTimePicker,
   Gradient: PreviewGradient,
-  MapView: PreviewMapView,
+  MapView: DeferredMapView,
   QrScanner: PreviewQrScanner,
   WebView: PreviewWebView,
 };

@@ -13,14 +13,17 @@ interface CardHeadingProps {
   leading: ReactNode;
   title: string;
   subtitle: string;
+  /** At the end of the title's line. */
+  value?: ReactNode;
   /** At the right; below the subtitle when text is large. */
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }
 
 export function CardHeading({
   leading,
   title,
   subtitle,
+  value,
   trailing,
 }: CardHeadingProps) {
   const { width, fontScale } = useWindowDimensions();
@@ -30,11 +33,18 @@ export function CardHeading({
     <Row gap="m" style={styles.heading}>
       {width / fontScale >= MIN_THREE_COLUMN_WIDTH && leading}
       <View style={styles.texts}>
-        <Text weight="semibold">{title}</Text>
+        <Row isSpread>
+          <Text weight="semibold" style={styles.title}>
+            {title}
+          </Text>
+          {value}
+        </Row>
         <Text variant="caption" color="textSecondary">
           {subtitle}
         </Text>
-        {isLargeText && <Row style={styles.below}>{trailing}</Row>}
+        {isLargeText && trailing !== undefined && (
+          <Row style={styles.below}>{trailing}</Row>
+        )}
       </View>
       {!isLargeText && trailing}
     </Row>
@@ -44,5 +54,6 @@ export function CardHeading({
 const styles = StyleSheet.create({
   heading: { minHeight: sizes.touchTarget },
   texts: { flex: 1 },
+  title: { flexGrow: 1, flexBasis: '55%' },
   below: { marginTop: spacing.xs },
 });

@@ -31,7 +31,9 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.l;
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(
+    query.isEnabled ? query.refetch : undefined
+  );
   const titles = items.map(getSectionTitle);
 
   function renderItem({ item, index }: { item: Item; index: number }) {

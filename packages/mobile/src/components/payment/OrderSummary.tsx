@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import { Text, type TextProps } from '../content/Text';
@@ -40,19 +40,27 @@ export function OrderSummary({ lines, vat, totalMinor }: OrderSummaryProps) {
 
 function AmountRow({
   label,
+  detail,
   amountMinor,
   ...textProps
 }: SummaryLine & Pick<TextProps, 'variant' | 'color'>) {
   const { formatMoney } = useFormatters();
   return (
-    <Row accessible isSpread style={styles.row}>
-      <Text style={styles.label} {...textProps}>
-        {label}
-      </Text>
-      <Text isTabular style={styles.amount} {...textProps}>
-        {formatMoney(amountMinor)}
-      </Text>
-    </Row>
+    <View accessible style={styles.row}>
+      <Row isSpread>
+        <Text style={styles.label} {...textProps}>
+          {label}
+        </Text>
+        <Text isTabular style={styles.amount} {...textProps}>
+          {formatMoney(amountMinor)}
+        </Text>
+      </Row>
+      {detail !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      )}
+    </View>
   );
 }
 

@@ -4,6 +4,8 @@ import type { PaymentFields } from '../../services/orders';
 
 export interface SummaryLine {
   label: string;
+  /** Shown in small text below the label. */
+  detail?: string;
   amountMinor: number;
 }
 

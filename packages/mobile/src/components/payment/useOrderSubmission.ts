@@ -1,6 +1,7 @@
 // Sends a payment. Until its result is known, every send repeats the same
 // Idempotency-Key and body, so the rider is charged at most once.
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { refreshPaymentQueries } from '../../hooks/paymentQueries';
 import { useServices } from '../../hooks/useServices';
 import { convertToApiError, type ApiError } from '../../services/api';
@@ -25,6 +26,8 @@ export function useOrderSubmission(
   onRefused: (error: ApiError) => void
 ) {
   const { clock, queryClient, stores } = useServices();
+  // The mutation's own `isPending` turns true one render after the attempt is stored.
+  const [isSending, setIsSending] = useState(false);
 
   const mutation = useMutation({
     mutationFn: ({ attempt }: Submission) => submitOrder(attempt.fields),
@@ -51,9 +54,13 @@ export function useOrderSubmission(
       idempotencyKey: generateIdempotencyKey(sentAtMs),
     };
     const attempt = { purchaseKey, fields, sentAtMs, isDismissed: false };
+    setIsSending(true);
     saveAttempt(stores.wallet, attempt);
-    mutation.mutate({ attempt, isRetry: earlierAttempt !== undefined });
+    mutation.mutate(
+      { attempt, isRetry: earlierAttempt !== undefined },
+      { onSettled: () => setIsSending(false) }
+    );
   }
 
-  return { sendPayment, isSending: mutation.isPending };
+  return { sendPayment, isSending };
 }

@@ -15,7 +15,6 @@ import {
 import { CardHeading } from '../../components/lists/CardHeading';
 import { PagedList } from '../../components/lists/PagedList';
 import { formatQuantity } from '../../helpers/orderLines';
-import { PAYMENT_QUERY_META } from '../../hooks/paymentQueries';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import { useServices } from '../../hooks/useServices';
@@ -44,7 +43,6 @@ function ReceiptList() {
     queryFn: ({ pageParam: cursor }) => listOrdersWithReceipt(api, cursor),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
-    meta: PAYMENT_QUERY_META,
   });
 
   const emptyState = query.data ? (
@@ -96,7 +94,7 @@ function ReceiptRow({ order }: { order: Order }) {
             ? time
             : `${time} · ${t(`wallet.receipt.status.${status}`)}`
         }
-        trailing={
+        value={
           <Text
             weight="semibold"
             isTabular

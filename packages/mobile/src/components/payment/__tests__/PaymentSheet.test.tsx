@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createId } from '../../../../test/fixtures';
 import { setUpMockApi } from '../../../../test/mockApi';
 import { openPaymentSheet } from '../../../../test/openPaymentSheet';
@@ -41,6 +42,16 @@ it('sends the default card and the total that it showed', async () => {
     paymentMethodId: createId(100),
     expectedAmountMinor: 800,
   });
+});
+
+it('announces no problem during a normal payment', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  announce.mockClear();
+
+  const { onPaid } = await payWithResponse(createOrder());
+
+  await waitFor(() => expect(onPaid).toHaveBeenCalledTimes(1));
+  expect(announce).not.toHaveBeenCalled();
 });
 
 it("shows the bank's reason for a decline", async () => {

@@ -1,5 +1,4 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { PAYMENT_QUERY_META } from '../../../hooks/paymentQueries';
 import { useActiveTickets } from '../../../hooks/useActiveTickets';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useIsSignedIn } from '../../../hooks/useIsSignedIn';
@@ -32,7 +31,6 @@ export function usePastTickets() {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     enabled: useIsSignedIn(),
-    meta: PAYMENT_QUERY_META,
   });
 
   const serverTickets =

@@ -1,15 +1,6 @@
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Card,
-  Divider,
-  Icon,
-  IconTile,
-  Row,
-  Section,
-  Text,
-} from '../../../components';
+import { Card, IconTile, Section, Text } from '../../../components';
 import { CardHeading } from '../../../components/lists/CardHeading';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Product } from '../../../services/generated';
@@ -79,29 +70,17 @@ function ProductCard({ product, isSelected, onPress }: ProductCardProps) {
         }
         title={getLocalizedText(product.name)}
         subtitle={getLocalizedText(product.description)}
-        trailing={
+        value={
           <Text weight="semibold" isTabular>
             {formatMoney(product.priceMinor)}
           </Text>
         }
       />
-      {isSelected && (
-        <>
-          <Divider />
-          <Row>
-            <Icon icon={MapPinIcon} size={16} color="accent" />
-            <Text variant="caption" style={styles.area}>
-              {getLocalizedText(product.validityArea)}
-            </Text>
-          </Row>
-        </>
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.m },
-  card: { gap: 10, paddingVertical: spacing.m, paddingHorizontal: 14 },
-  area: { flex: 1 },
+  card: { paddingVertical: spacing.m, paddingHorizontal: 14 },
 });

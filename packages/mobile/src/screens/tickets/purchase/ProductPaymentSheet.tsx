@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { PaymentSheet } from '../../../components/payment/PaymentSheet';
 import type { Payment } from '../../../components/payment/usePayment';
-import { MINUTE_MS } from '../../../helpers/time';
+import { DAY_MS, MINUTE_MS } from '../../../helpers/time';
 import { useActiveTickets } from '../../../hooks/useActiveTickets';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -20,11 +20,11 @@ export function ProductPaymentSheet({
   quantity,
 }: ProductPaymentSheetProps) {
   const { t } = useTranslation();
-  const { formatShortDateTime } = useFormatters();
+  const { formatDateTime, formatTime } = useFormatters();
   const { validityMinutes, periodDays } = product;
-  const time = useClockValue(nowMs =>
-    formatShortDateTime(nowMs + (validityMinutes ?? 0) * MINUTE_MS, nowMs)
-  );
+  const validityMs = (validityMinutes ?? 0) * MINUTE_MS;
+  const formatEnd = validityMs < DAY_MS ? formatTime : formatDateTime;
+  const time = useClockValue(nowMs => formatEnd(nowMs + validityMs));
 
   const note =
     periodDays === null

@@ -44,6 +44,7 @@ export function PurchaseForm({
     lines: [
       {
         label: formatQuantity(quantity, getLocalizedText(product.name)),
+        detail: getLocalizedText(product.validityArea),
         amountMinor: quantity * product.priceMinor,
       },
     ],

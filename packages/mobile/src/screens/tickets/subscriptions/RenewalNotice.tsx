@@ -19,9 +19,12 @@ export function RenewalNotice({
   const { renewalCard, renewalPriceMinor } = subscription;
   const date = formatDate(lastDate);
 
-  if (renewalState === 'failed') {
+  if (renewalState === 'failed' || renewalState === 'unconfirmed') {
     return (
-      <Banner tone="warning" message={t('tickets.renewal.failed', { date })} />
+      <Banner
+        tone="warning"
+        message={t(`tickets.renewal.${renewalState}`, { date })}
+      />
     );
   }
 

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, QueryFallback, StackScreen, Text } from '../../../components';
+import { QueryFallback, StackScreen, Text } from '../../../components';
 import type { Valid } from '../../../helpers/entitlements';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSubscriptions } from '../../../hooks/useSubscriptions';
 import type { StackScreenProps } from '../../../navigation/params';
 import type { Subscription } from '../../../services/generated';
-import { spacing } from '../../../theme';
-import { RenewalActions } from '../subscriptions/RenewalActions';
 import { RenewalNotice } from '../subscriptions/RenewalNotice';
 import { useRenewalState } from '../subscriptions/useRenewalState';
 import { EndedTicket } from './EndedTicket';
@@ -58,13 +55,17 @@ function ValidSubscription({
 }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { lastDate, remainingDayCount } = useRenewalState(subscription);
+  const { renewalState, lastDate, remainingDayCount } =
+    useRenewalState(subscription);
 
   return (
     <TicketScreenFrame
       title={t('tickets.view.pass')}
       orderId={subscription.orderId}
     >
+      {(renewalState === 'failed' || renewalState === 'unconfirmed') && (
+        <RenewalNotice subscription={subscription} />
+      )}
       <ValidTicket
         item={subscription}
         timeLeft={
@@ -77,14 +78,6 @@ function ValidSubscription({
           until: formatDate(lastDate, DATE_PATTERN),
         }}
       />
-      <Card style={styles.renewal}>
-        <RenewalNotice subscription={subscription} />
-        <RenewalActions subscription={subscription} />
-      </Card>
     </TicketScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  renewal: { gap: spacing.m, marginTop: spacing.xs },
-});
