@@ -50,7 +50,12 @@ export function EndRideSheet({
     endBikeRide(api, rideId, stationId)
   );
 
-  const sheetProps = { ...props, title: t('bikes.end.title') };
+  const origin = position && isPositionPrecise(position) ? position : null;
+  const sheetProps = {
+    ...props,
+    title: t('bikes.end.title'),
+    isFullHeight: !origin,
+  };
   // A closed sheet skips sorting the stations on each position update.
   if (!props.isOpen || !query.data) {
     return (
@@ -60,7 +65,6 @@ export function EndRideSheet({
     );
   }
 
-  const origin = position && isPositionPrecise(position) ? position : null;
   const stations = listReturnStations(query.data.items, origin);
   if (origin && stations.length === 0) {
     return (
@@ -96,7 +100,6 @@ export function EndRideSheet({
   return (
     <Sheet
       {...sheetProps}
-      isFullHeight={!origin}
       isDismissible={!mutation.isPending}
       footer={confirmButton}
     >
