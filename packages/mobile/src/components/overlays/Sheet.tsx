@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
@@ -46,6 +46,8 @@ export function Sheet({
   ...props
 }: SheetContentProps) {
   const { onClose, onBack = onClose } = props;
+  // The portal host adds no keys, so two sheets could otherwise share one panel.
+  const sheetId = useId();
   const isOpen = useIsFocused() && props.isOpen;
   const isMounted = useIsMounted(isOpen);
   useOpenSheetCount(isOpen);
@@ -64,7 +66,11 @@ export function Sheet({
   const sharedProps = { isOpen, isDismissible, isFullHeight, onClose };
   return (
     <Portal>
-      <SheetPanel {...sharedProps} accessibilityLabel={props.title}>
+      <SheetPanel
+        key={sheetId}
+        {...sharedProps}
+        accessibilityLabel={props.title}
+      >
         <SheetContent {...props} {...sharedProps} />
       </SheetPanel>
     </Portal>
