@@ -88,7 +88,7 @@ export async function completePurchase(
   return (await rider.get(`/orders/${id}`)).json<Order>();
 }
 
-/** Delivers webhooks and runs jobs until neither causes more of the other. */
+/** Delivers webhooks and runs jobs, twice, since each can cause the other. */
 export async function settlePayments(server: TestServer): Promise<void> {
   await deliverWebhooks(server);
   await server.runDueJobs();

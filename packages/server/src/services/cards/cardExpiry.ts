@@ -3,7 +3,7 @@ import { DAY_MS } from '../../helpers/time.js';
 
 export const CARD_EXPIRY_STATUSES = ['valid', 'expiring', 'expired'] as const;
 
-export type CardExpiryStatus = (typeof CARD_EXPIRY_STATUSES)[number];
+type CardExpiryStatus = (typeof CARD_EXPIRY_STATUSES)[number];
 
 /** Longer than a monthly period, so the warning precedes the last renewal that works. */
 const WARNING_PERIOD_MS = 45 * DAY_MS;

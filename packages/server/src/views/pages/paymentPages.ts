@@ -12,7 +12,6 @@ const TEXTS: Localized<{ cardForm: string; confirming: string }> = {
 };
 
 const SHEET_STYLES = new Html(`<style>
-body { background: var(--surface); }
 iframe { position: fixed; inset: 0; width: 100%; height: 100%; border: 0; }
 [role='status'] {
   position: fixed; inset: 0; display: grid; gap: 16px;

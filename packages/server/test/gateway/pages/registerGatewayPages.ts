@@ -23,7 +23,7 @@ function registerCardForm(api: Api, gateway: FakeGateway) {
   }
 
   api.get('/card-setups/:ref', { schema: { params } }, (request, reply) => {
-    // The real gateway refuses this too, so the framing page is put to the test.
+    // The real gateway also requires the framing page to send a referrer.
     if (!request.headers.referer) {
       return reply.status(403).send('The card form needs a Referer header');
     }

@@ -5,7 +5,6 @@ import { renderPage } from '../../../src/views/renderPage.js';
 const STYLES = new Html(`<style>
 @font-face { font-family: Inter; font-weight: 400; src: url(../fonts/regular); }
 @font-face { font-family: Inter; font-weight: 600; src: url(../fonts/bold); }
-body { background: var(--surface); }
 main { padding: 0 20px; }
 h1 { margin: 8px 0 4px; font-size: 20px; line-height: 26px; letter-spacing: 0; }
 h2 { margin-top: 0; }
