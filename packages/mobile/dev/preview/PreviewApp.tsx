@@ -1,5 +1,5 @@
 import { App } from '../../App';
-import { API_PATH } from './apiProxy';
+import { API_PATH } from './apiProxy.mts';
 import { previewDevice } from './device/previewDevice';
 import { ReminderBanner } from './device/ReminderBanner';
 import { useSettings } from './settingsStore';

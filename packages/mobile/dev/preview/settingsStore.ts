@@ -1,6 +1,6 @@
 // The workbench and its phone frame share the settings through localStorage.
 import { create } from 'zustand';
-import { OFFLINE_COOKIE } from './apiProxy';
+import { OFFLINE_COOKIE } from './apiProxy.mts';
 import {
   DEFAULT_SETTINGS,
   SETTINGS_STORAGE_KEY,

@@ -2,7 +2,7 @@
 // server behind the `/api` proxy.
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin, type ProxyOptions } from 'vite';
-import { API_PATH, OFFLINE_COOKIE } from './apiProxy.ts';
+import { API_PATH, OFFLINE_COOKIE } from './apiProxy.mts';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 const RESOLVED_EXTENSIONS = [

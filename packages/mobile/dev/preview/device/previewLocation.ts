@@ -1,6 +1,6 @@
 import type { LocationService } from '../../../src/device/LocationService';
 import type { City } from '../../../src/services/generated';
-import { API_PATH } from '../apiProxy';
+import { API_PATH } from '../apiProxy.mts';
 import { useSettings } from '../settingsStore';
 
 const ACCURACY_METRES = { allowed: 8, inaccurate: 180 };

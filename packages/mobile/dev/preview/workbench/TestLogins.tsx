@@ -2,7 +2,7 @@ import axios from 'axios';
 import { useState } from 'react';
 import accounts from '../../../../server/dev/accounts.json';
 import type { AuthSession } from '../../../src/services/generated';
-import { API_PATH } from '../apiProxy';
+import { API_PATH } from '../apiProxy.mts';
 import { SETTINGS_STORAGE_KEY } from '../settings';
 import { createSessionEntries } from '../storageEntries';
 
