@@ -77,6 +77,9 @@ export const plan = {
   },
   detail: {
     offline: "You're offline. Times are no longer updated.",
+    refreshFailed: "We couldn't refresh these times. They may be out of date.",
+    withdrawn: 'Bus times have changed, so this journey may no longer work.',
+    seeOthers: 'See other journeys',
     walk: 'Walk {{duration}} · {{distance}}',
     bike: 'Cycle {{duration}} · {{distance}}',
     estimated: 'Straight-line estimate. We have no street map for this part.',

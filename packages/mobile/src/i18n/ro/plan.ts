@@ -88,6 +88,11 @@ export const plan: RomanianTexts<typeof en.plan> = {
   },
   detail: {
     offline: 'Ești offline. Orele nu se mai actualizează.',
+    refreshFailed:
+      'Nu am putut actualiza orele. S-ar putea să nu mai fie corecte.',
+    withdrawn:
+      'Orele autobuzelor s-au schimbat și traseul s-ar putea să nu mai fie posibil.',
+    seeOthers: 'Vezi alte trasee',
     walk: 'Pe jos {{duration}} · {{distance}}',
     bike: 'Cu bicicleta {{duration}} · {{distance}}',
     estimated:

@@ -1,5 +1,8 @@
-export function PlanTab() {
-  return null;
-}
+import { JourneyDetailScreen } from '../../screens/plan/detail/JourneyDetailScreen';
+import { Stack } from '../Stack';
 
-export const planScreens = <></>;
+export { PlanScreen as PlanTab } from '../../screens/plan/PlanScreen';
+
+export const planScreens = (
+  <Stack.Screen name="JourneyDetail" component={JourneyDetailScreen} />
+);

@@ -1,0 +1,73 @@
+// What the map draws for a journey.
+import { decode } from '@mapbox/polyline';
+import { LineBadge } from '../../../components/transit/LineBadge';
+import type { MapMarker, MapPoint, MapPolyline } from '../../../device/MapView';
+import type { JourneyLeg } from '../../../services/generated';
+import type { Colors } from '../../../theme/colors';
+import { DestinationPin, OriginDot, StopRing } from './RouteMarkers';
+
+const LINE_WIDTH = 5.5;
+const OUTLINE_WIDTH = 8.5;
+
+export function getLegColor(leg: JourneyLeg, colors: Colors): string {
+  if (leg.mode === 'bus') return leg.line.colour ?? colors.accentFill;
+  return leg.mode === 'bike' ? colors.success : colors.accent;
+}
+
+function decodeLegPoints(leg: JourneyLeg): MapPoint[] {
+  return decode(leg.geometry).map(([lat, lon]) => ({ lat, lon }));
+}
+
+export function createRouteLines(
+  legs: JourneyLeg[],
+  colors: Colors
+): MapPolyline[] {
+  return legs.flatMap((leg, index) => {
+    const line = {
+      id: `${leg.mode}-${index}`,
+      points: decodeLegPoints(leg),
+      color: getLegColor(leg, colors),
+      width: LINE_WIDTH,
+    };
+    if (leg.mode === 'walk') return { ...line, isDotted: true };
+
+    // The outline keeps a yellow or white line visible on a light map.
+    const color = leg.mode === 'bus' ? colors.black : colors.surface;
+    const id = `${line.id}-outline`;
+    return [{ ...line, id, color, width: OUTLINE_WIDTH }, line];
+  });
+}
+
+export function createLegMarkers(leg: JourneyLeg, index: number): MapMarker[] {
+  if (leg.mode === 'walk') return [];
+  const markers: MapMarker[] = [
+    {
+      id: `start-${index}`,
+      position: leg.from,
+      content: <StopRing />,
+      zIndex: 2,
+    },
+    { id: `end-${index}`, position: leg.to, content: <StopRing />, zIndex: 2 },
+  ];
+  if (leg.mode === 'bike') return markers;
+
+  const points = decodeLegPoints(leg);
+  const badge = {
+    id: `line-${index}`,
+    position: points[Math.floor(points.length / 2)] ?? leg.from,
+    content: <LineBadge line={leg.line} isSmall />,
+    contentKey: leg.line.name,
+    zIndex: 1,
+  };
+  return [...markers, badge];
+}
+
+export function createPlaceMarkers(
+  points: Record<'origin' | 'destination' | 'pin', MapPoint | null | undefined>
+): MapMarker[] {
+  return Object.entries(points).flatMap(([id, position]) => {
+    if (!position) return [];
+    const content = id === 'origin' ? <OriginDot /> : <DestinationPin />;
+    return { id, position, content, zIndex: 3 };
+  });
+}
