@@ -9,6 +9,7 @@ import {
   createBackgroundServices,
   type AppContext,
   type AppDependencies,
+  type BackgroundServices,
 } from './appContext.js';
 import type { Config } from './config/config.js';
 import { registerAccessTokens } from './plugins/accessTokens.js';
@@ -43,6 +44,23 @@ async function registerApi(api: FastifyInstance, context: AppContext) {
   registerRoutes(api, context);
 }
 
+/** City data loads before the first request; live feeds are polled once the server listens. */
+function registerServiceLifecycle(
+  app: FastifyInstance,
+  services: BackgroundServices
+) {
+  const { realtimeStore, bikeStationStore, ...cityServices } = services;
+  for (const service of Object.values(cityServices)) {
+    app.addHook('onReady', () => service.startService());
+  }
+  for (const service of [realtimeStore, bikeStationStore]) {
+    app.addHook('onListen', () => service.startService());
+  }
+  for (const service of Object.values(services)) {
+    app.addHook('onClose', () => service.stopService());
+  }
+}
+
 /** Builds the HTTP application. Its background services run until it closes. */
 export async function buildApp(
   dependencies: AppDependencies
@@ -66,10 +84,6 @@ export async function buildApp(
   registerErrorHandler(app);
   await registerOpenApi(app);
   await app.register(api => registerApi(api, context));
-
-  for (const service of Object.values(services)) {
-    app.addHook('onReady', () => service.startService());
-    app.addHook('onClose', () => service.stopService());
-  }
+  registerServiceLifecycle(app, services);
   return { app, context };
 }

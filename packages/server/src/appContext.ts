@@ -33,6 +33,7 @@ export function createBackgroundServices(dependencies: AppDependencies) {
   } satisfies Record<string, BackgroundService>;
 }
 
+export type BackgroundServices = ReturnType<typeof createBackgroundServices>;
+
 /** What routes and jobs pass to services. */
-export type AppContext = AppDependencies &
-  ReturnType<typeof createBackgroundServices>;
+export type AppContext = AppDependencies & BackgroundServices;
