@@ -1,4 +1,7 @@
-import type { Coordinates } from '../geometry/distance.js';
+import {
+  calculateDistanceMetres,
+  type Coordinates,
+} from '../geometry/distance.js';
 import { PointIndex } from '../geometry/PointIndex.js';
 import type { Timetable } from './Timetable.js';
 
@@ -23,13 +26,20 @@ function listServedStops({ stops, stopTimes }: Timetable): ServedStop[] {
     .filter(stop => stop.stopTimeCount > 0);
 }
 
+/** Counts the stop times around `centre`, each the less the farther away it is. */
+function calculateDensity(index: PointIndex<ServedStop>, centre: Coordinates) {
+  let density = 0;
+  for (const stop of index.findNearbyPoints(centre, DENSITY_RADIUS_METRES)) {
+    const metres = calculateDistanceMetres(centre, stop);
+    density +=
+      stop.stopTimeCount * Math.max(0, 1 - metres / DENSITY_RADIUS_METRES);
+  }
+  return density;
+}
+
 function findDensestStop(stops: ServedStop[]): Coordinates {
   const index = new PointIndex(stops);
-  const densities = stops.map(stop =>
-    index
-      .findNearbyPoints(stop, DENSITY_RADIUS_METRES)
-      .reduce((sum, neighbour) => sum + neighbour.stopTimeCount, 0)
-  );
+  const densities = stops.map(stop => calculateDensity(index, stop));
   const { lat, lon } = stops[densities.indexOf(Math.max(...densities))]!;
   return { lat, lon };
 }
