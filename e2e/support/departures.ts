@@ -32,5 +32,10 @@ export async function openDeparturesTab(page: Page, t: TFunction) {
 }
 
 export async function openStop(page: Page, stop: Stop) {
-  await page.getByRole('button', { name: stop.name }).first().click();
+  await page
+    .getByRole('button', { name: stop.name })
+    .filter({ hasText: stop.towards ?? stop.name })
+    .filter({ has: page.getByText(stop.name, { exact: true }) })
+    .first()
+    .click();
 }

@@ -36,6 +36,9 @@ export const departures = {
     title: 'Favourites',
     add: 'Add to favourites',
     remove: 'Remove from favourites',
+    hintTitle: 'Keep your stops at hand',
+    hintMessage:
+      'Find a stop and tap its star. Its next departures will be waiting here.',
     loadFailed: "We couldn't load your favourite stops.",
   },
   departure: {

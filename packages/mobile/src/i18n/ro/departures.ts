@@ -42,6 +42,9 @@ export const departures: RomanianTexts<typeof en.departures> = {
     title: 'Favorite',
     add: 'Adaugă la favorite',
     remove: 'Scoate de la favorite',
+    hintTitle: 'Stațiile tale, la îndemână',
+    hintMessage:
+      'Caută o stație și apasă pe stea. Următoarele plecări te vor aștepta aici.',
     loadFailed: 'Nu am putut încărca stațiile tale favorite.',
   },
   departure: {

@@ -1,3 +1,4 @@
 export type DeparturesStackParams = {
-  StopDetail: { stopId: string };
+  /** `name` is the title until the stop has loaded. */
+  StopDetail: { stopId: string; name?: string };
 };

@@ -13,6 +13,7 @@ import type { Coordinates } from '../../services/generated';
 import { spacing } from '../../theme';
 import { DEPARTURES_QUERY_KEY } from './board/useDepartureBoard';
 import { FavouriteSection } from './favourites/FavouriteSection';
+import { FavouritesHint } from './favourites/FavouritesHint';
 import { FAVOURITES_QUERY_KEY } from './favourites/useFavourites';
 import { StopList } from './stops/StopList';
 import { StopRowsSkeleton } from './stops/StopRow';
@@ -73,7 +74,11 @@ export function StopOverview({ position, isLocating }: StopOverviewProps) {
         </View>
       }
       placeholder={
-        hasNearbySection ? <NearbyPlaceholder query={query} /> : null
+        hasNearbySection ? (
+          <NearbyPlaceholder query={query} />
+        ) : (
+          <FavouritesHint />
+        )
       }
     />
   );

@@ -28,13 +28,24 @@ export function BoardHeader({ board }: { board: DepartureBoard }) {
   );
 }
 
-export function BoardHeaderSkeleton() {
+interface PendingBoardHeaderProps {
+  name?: string;
+  isLoading: boolean;
+}
+
+export function PendingBoardHeader({
+  name,
+  isLoading,
+}: PendingBoardHeaderProps) {
   return (
-    <View aria-hidden>
-      <SkeletonGroup>
-        <Skeleton width="65%" height={34} />
-        <Skeleton width="45%" height={14} />
-      </SkeletonGroup>
+    <View style={styles.header}>
+      {name !== undefined && <LargeTitle title={name} />}
+      {isLoading && (
+        <SkeletonGroup>
+          {name === undefined && <Skeleton width="65%" height={30} />}
+          <Skeleton width="45%" height={18} />
+        </SkeletonGroup>
+      )}
     </View>
   );
 }

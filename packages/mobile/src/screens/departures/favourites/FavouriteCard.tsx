@@ -48,7 +48,7 @@ function NextDepartures({ query, board, departures }: BoardState) {
 }
 
 export function FavouriteCard({ favourite, position }: FavouriteCardProps) {
-  const { stopId } = favourite;
+  const { stopId, name } = favourite;
   const navigation = useNavigation();
   const { getLocalizedText } = useFormatters();
   const boardState = useDepartureBoard(stopId);
@@ -57,12 +57,12 @@ export function FavouriteCard({ favourite, position }: FavouriteCardProps) {
 
   return (
     <Card
-      onPress={() => navigation.navigate('StopDetail', { stopId })}
+      onPress={() => navigation.navigate('StopDetail', { stopId, name })}
       style={styles.card}
     >
       <Row gap="m" style={styles.header}>
         <View style={styles.titles}>
-          <Text weight="semibold">{stop?.name ?? favourite.name}</Text>
+          <Text weight="semibold">{stop?.name ?? name}</Text>
           {stop && <StopCaption stop={stop} position={position} />}
         </View>
         <Icon icon={StarIcon} color="favourite" weight="fill" />

@@ -11,7 +11,7 @@ interface StopListProps {
   position: Coordinates | null;
   header?: ReactElement;
   /** Shown while there are no stops, for whatever reason. */
-  placeholder: ReactElement | null;
+  placeholder: ReactElement;
   onRefresh?: () => Promise<unknown>;
 }
 

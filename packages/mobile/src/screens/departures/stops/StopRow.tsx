@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
-  Icon,
+  Chevron,
   List,
   Row,
   Skeleton,
@@ -59,7 +58,7 @@ export function StopRow({ stop, position }: StopProps) {
 
   function openStop() {
     Keyboard.dismiss();
-    navigation.navigate('StopDetail', { stopId: stop.id });
+    navigation.navigate('StopDetail', { stopId: stop.id, name: stop.name });
   }
 
   return (
@@ -84,7 +83,7 @@ export function StopRow({ stop, position }: StopProps) {
             {distance}
           </Text>
         )}
-        <Icon icon={CaretRightIcon} size={18} color="textSecondary" />
+        <Chevron />
       </Row>
     </Touchable>
   );
