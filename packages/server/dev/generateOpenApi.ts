@@ -12,6 +12,10 @@ import { registerOpenApi } from '../src/plugins/openApi.js';
 import { registerRoutes } from '../src/routes/index.js';
 import { getDevelopmentDatabaseUrl } from '../test/support/databases.js';
 import { createEnvironment } from '../test/support/environment.js';
+import {
+  serializeCompactDocument,
+  type OpenApiDocument,
+} from './compactOpenApi.js';
 
 const config = parseEnvironment(
   configSchema,
@@ -26,5 +30,5 @@ await app.ready();
 
 await writeFile(
   new URL('../openapi.json', import.meta.url),
-  `${JSON.stringify(app.swagger(), null, 2)}\n`
+  serializeCompactDocument(app.swagger() as OpenApiDocument)
 );
