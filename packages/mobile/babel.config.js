@@ -7,4 +7,16 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    production: {
+      // Given the @babel/runtime version, Babel imports its newer helpers
+      // instead of copying them into each module.
+      presets: [
+        [
+          'module:@react-native/babel-preset',
+          { enableBabelRuntime: '^7.25.0' },
+        ],
+      ],
+    },
+  },
 };

@@ -34,6 +34,7 @@ function buildBundle(platform: Platform, outputDirectory: string): string {
     '--dev=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${outputDirectory}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
   return bundlePath;

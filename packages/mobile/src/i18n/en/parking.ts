@@ -21,7 +21,7 @@ export const parking = {
       "You don't seem to be in a paid zone. If there's a sign, the code is on it.",
     searchPlaceholder: 'Zone code or name',
     useLocation: 'Use my location',
-    locationMessage: 'Type the zone code from the parking sign instead.',
+    locationMessage: 'With your location, Drumo finds the zone for you.',
     checkSign: 'Check the sign',
     warnings: {
       near_boundary: "You're close to the edge of a zone.",
@@ -47,7 +47,8 @@ export const parking = {
     offline: "You're offline. Paying for parking needs a connection.",
     needsConnection: 'Paying for parking needs a connection.',
     orderLine: 'Parking, {{duration}}',
-    confirmNote: 'Check the plate and the zone: a wrong one can mean a fine.',
+    fineWarning: 'Check both: a wrong one can mean a fine.',
+    endNote: 'Starts now and ends at about {{time}}.',
   },
   pending: {
     title: 'Waiting for your payment',

@@ -24,7 +24,7 @@ export const parking: RomanianTexts<typeof en.parking> = {
       'Nu pari să fii într-o zonă cu plată. Dacă vezi un indicator, codul e pe el.',
     searchPlaceholder: 'Codul sau numele zonei',
     useLocation: 'Folosește locația mea',
-    locationMessage: 'Poți scrie codul zonei de pe indicatorul parcării.',
+    locationMessage: 'Cu locația ta, Drumo găsește singur zona.',
     checkSign: 'Verifică indicatorul',
     warnings: {
       near_boundary: 'Ești aproape de marginea unei zone.',
@@ -51,7 +51,8 @@ export const parking: RomanianTexts<typeof en.parking> = {
     offline: 'Ești offline. Ai nevoie de internet ca să plătești parcarea.',
     needsConnection: 'Ai nevoie de internet ca să plătești parcarea.',
     orderLine: 'Parcare, {{duration}}',
-    confirmNote: 'Verifică numărul și zona: dacă sunt greșite, riști amendă.',
+    fineWarning: 'Verifică-le: dacă sunt greșite, riști amendă.',
+    endNote: 'Începe acum și expiră în jurul orei {{time}}.',
   },
   pending: {
     title: 'Așteptăm confirmarea plății',

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Chip, Stepper, Text } from '../../components';
-import { getEpochMs, MINUTE_MS } from '../../helpers/time';
-import { useClockValue } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import { STEP_MINUTES } from './pricing';
+import { useEndTime } from './useEndTime';
 
 /** The screen width, in points at the default text size, that five chips need. */
 const FIVE_CHIP_WIDTH = 375;
@@ -33,15 +32,10 @@ export function DurationPicker({
   onChange,
 }: DurationPickerProps) {
   const { t } = useTranslation();
-  const { formatDuration, formatShortDateTime } = useFormatters();
+  const { formatDuration } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const shortcutCount = width / fontScale < FIVE_CHIP_WIDTH ? 4 : 5;
-  const endTime = useClockValue(nowMs =>
-    formatShortDateTime(
-      getEpochMs(startsAt ?? nowMs) + minutes * MINUTE_MS,
-      nowMs
-    )
-  );
+  const endTime = useEndTime(minutes, startsAt);
 
   return (
     <Card style={styles.card}>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { TabScreen } from '../../components';
 import type { TabScreenProps } from '../../navigation/params';
 import { ParkingForm } from './form/ParkingForm';
-import { HistoryLink } from './history/HistoryLink';
+import { HistoryButton } from './history/HistoryButton';
 import { ActiveSessionView } from './session/ActiveSessionView';
 import { isRunning } from './sessionTime';
 import { useStoredSessions } from './useStoredSessions';
@@ -18,9 +18,11 @@ export function ParkingScreen({
 
   if (!session) {
     return (
-      <ParkingForm Layout={TabScreen} title={t('common.tabs.Parking')}>
-        <HistoryLink />
-      </ParkingForm>
+      <ParkingForm
+        Layout={TabScreen}
+        title={t('common.tabs.Parking')}
+        headerAction={<HistoryButton />}
+      />
     );
   }
   return (

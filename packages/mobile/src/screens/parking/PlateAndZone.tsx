@@ -23,6 +23,9 @@ export function PlateAndZone({ plate, zoneCode, zoneName }: PlateAndZoneProps) {
           {zoneName}
         </Text>
       </View>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('parking.form.fineWarning')}
+      </Text>
     </View>
   );
 }
@@ -30,7 +33,7 @@ export function PlateAndZone({ plate, zoneCode, zoneName }: PlateAndZoneProps) {
 const useStyles = createStylesHook(({ colors }) => ({
   panel: {
     alignItems: 'center',
-    gap: spacing.m,
+    gap: spacing.s,
     padding: spacing.l,
     borderRadius: radius.card,
     backgroundColor: colors.accentSoft,

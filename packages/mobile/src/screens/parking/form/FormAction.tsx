@@ -44,7 +44,7 @@ export function FormAction({ form }: { form: ParkingFormState }) {
   }
   return (
     <>
-      {!isLargeText && <SelectedCardRow payment={form.payment} />}
+      {zone && !isLargeText && <SelectedCardRow payment={form.payment} />}
       <Button
         label={
           zone ? t('parking.form.continue', { price }) : t('common.continue')

@@ -13,6 +13,7 @@ import { useIsSignedIn } from '../../../hooks/useIsSignedIn';
 import { radius } from '../../../theme';
 import { PlateAndZone } from '../PlateAndZone';
 import { SessionNotices } from '../SessionNotices';
+import { useEndTime } from '../useEndTime';
 import { DurationField } from './DurationField';
 import { FormAction } from './FormAction';
 import { useParkingForm } from './useParkingForm';
@@ -21,7 +22,7 @@ import { ZoneField } from './ZoneField';
 
 const SKELETON_SECTIONS = [
   { name: 'vehicle', height: 60 },
-  { name: 'zone', height: 174 },
+  { name: 'zone', height: 190 },
   { name: 'duration', height: 134 },
 ] as const;
 
@@ -29,8 +30,7 @@ interface ParkingFormProps {
   /** TabScreen or StackScreen. */
   Layout: typeof TabScreen;
   title: string;
-  /** Shown below the fields. */
-  children?: ReactNode;
+  headerAction?: ReactNode;
 }
 
 function FormSkeleton() {
@@ -46,15 +46,16 @@ function FormSkeleton() {
   );
 }
 
-export function ParkingForm({ Layout, title, children }: ParkingFormProps) {
+export function ParkingForm({ Layout, ...headerProps }: ParkingFormProps) {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
   const form = useParkingForm();
   const { vehiclesQuery, zone, setValue } = form;
+  const endTime = useEndTime(form.quote.durationMinutes);
 
   if (isSignedIn && !vehiclesQuery.data) {
     return (
-      <Layout title={title}>
+      <Layout {...headerProps}>
         <SessionNotices />
         <QueryFallback
           query={vehiclesQuery}
@@ -66,7 +67,7 @@ export function ParkingForm({ Layout, title, children }: ParkingFormProps) {
   }
 
   return (
-    <Layout title={title} footer={<FormAction form={form} />}>
+    <Layout {...headerProps} footer={<FormAction form={form} />}>
       <OfflineBanner message={t('parking.form.offline')} />
       <SessionNotices />
       <Section title={t('parking.vehicle.title')}>
@@ -89,11 +90,10 @@ export function ParkingForm({ Layout, title, children }: ParkingFormProps) {
           onChange={minutes => setValue('durationMinutes', minutes)}
         />
       )}
-      {children}
       <PaymentSheet
         payment={form.payment}
         header={<PlateAndZone {...form.quote} />}
-        note={t('parking.form.confirmNote')}
+        note={t('parking.form.endNote', { time: endTime })}
       />
     </Layout>
   );

@@ -13,7 +13,7 @@ import { useClockValue } from '../../../hooks/useClockValue';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { ParkingSession } from '../../../services/generated';
 import { spacing } from '../../../theme';
-import { HistoryLink } from '../history/HistoryLink';
+import { HistoryButton } from '../history/HistoryButton';
 import { SessionNotices } from '../SessionNotices';
 import { getReminderTimeMs } from '../sessionTime';
 import { SESSIONS_QUERY_KEY } from '../useSessionSync';
@@ -62,6 +62,7 @@ export function ActiveSessionView(props: ActiveSessionViewProps) {
   return (
     <TabScreen
       title={t('common.tabs.Parking')}
+      headerAction={<HistoryButton />}
       onRefresh={() =>
         queryClient.invalidateQueries({ queryKey: SESSIONS_QUERY_KEY })
       }
@@ -80,14 +81,11 @@ export function ActiveSessionView(props: ActiveSessionViewProps) {
         <ExtendButton session={session} style={styles.action} />
       </View>
       <SessionDetails session={session} isEndingSoon={isEndingSoon} />
-      <View>
-        <TextButton
-          align="center"
-          label={t('parking.session.parkAnother')}
-          onPress={() => navigation.navigate('ParkAnotherVehicle')}
-        />
-        <HistoryLink />
-      </View>
+      <TextButton
+        align="center"
+        label={t('parking.session.parkAnother')}
+        onPress={() => navigation.navigate('ParkAnotherVehicle')}
+      />
     </TabScreen>
   );
 }

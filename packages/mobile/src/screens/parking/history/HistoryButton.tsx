@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { useTranslation } from 'react-i18next';
-import { TextButton } from '../../../components';
+import { IconButton } from '../../../components';
 import { useIsSignedIn } from '../../../hooks/useIsSignedIn';
 
-export function HistoryLink() {
+export function HistoryButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useIsSignedIn()) return null;
   return (
-    <TextButton
-      align="center"
-      label={t('parking.history.title')}
+    <IconButton
+      icon={ClockCounterClockwiseIcon}
+      accessibilityLabel={t('parking.history.title')}
       onPress={() => navigation.navigate('ParkingHistory')}
     />
   );
