@@ -4,6 +4,7 @@ import { previewDevice } from './device/previewDevice';
 import { ReminderBanner } from './device/ReminderBanner';
 import { useSettings } from './settingsStore';
 import { SystemBars } from './SystemBars';
+import { applyWebCompatibility } from './webCompatibility';
 
 const MIN_NOTCHED_PHONE_HEIGHT = 750;
 
@@ -24,6 +25,7 @@ function getSafeAreaMetrics() {
   };
 }
 
+applyWebCompatibility();
 const safeAreaMetrics = getSafeAreaMetrics();
 
 export function PreviewApp() {

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { sizes, spacing } from '../../theme';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Row';
-
-/** The width, in points at the default text size, that three columns need. */
-const MIN_THREE_COLUMN_WIDTH = 350;
 
 interface CardHeadingProps {
   /** Decorative: a narrow screen leaves it out. */
@@ -26,14 +24,14 @@ export function CardHeading({
   value,
   trailing,
 }: CardHeadingProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
 
   return (
     <Row gap="m" style={styles.heading}>
-      {width / fontScale >= MIN_THREE_COLUMN_WIDTH && leading}
+      {!isNarrow && leading}
       <View style={styles.texts}>
-        <Row isSpread>
+        <Row isSpread style={styles.titleRow}>
           <Text weight="semibold" style={styles.title}>
             {title}
           </Text>
@@ -54,6 +52,7 @@ export function CardHeading({
 const styles = StyleSheet.create({
   heading: { minHeight: sizes.touchTarget },
   texts: { flex: 1 },
+  titleRow: { alignItems: 'flex-start' },
   title: { flexGrow: 1, flexBasis: '55%' },
   below: { marginTop: spacing.xs },
 });

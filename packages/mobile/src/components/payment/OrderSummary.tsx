@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { Text, type TextProps } from '../content/Text';
 import { ListCard } from '../layout/List';
@@ -45,10 +46,14 @@ function AmountRow({
   ...textProps
 }: SummaryLine & Pick<TextProps, 'variant' | 'color'>) {
   const { formatMoney } = useFormatters();
+  const isLargeText = useIsLargeText();
   return (
     <View accessible style={styles.row}>
-      <Row isSpread>
-        <Text style={styles.label} {...textProps}>
+      <Row isSpread style={styles.line}>
+        <Text
+          style={isLargeText ? styles.fullLabel : styles.label}
+          {...textProps}
+        >
           {label}
         </Text>
         <Text isTabular style={styles.amount} {...textProps}>
@@ -66,6 +71,8 @@ function AmountRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.m },
+  line: { alignItems: 'flex-start' },
   label: { flexGrow: 1, flexBasis: '45%' },
+  fullLabel: { maxWidth: '100%' },
   amount: { marginLeft: 'auto' },
 });

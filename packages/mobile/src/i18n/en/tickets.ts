@@ -36,6 +36,7 @@ export const tickets = {
   },
   purchase: {
     title: 'Buy a ticket',
+    choose: 'Choose a ticket',
     quantity: 'Quantity',
     startsAtOnce_one: 'Starts as soon as you pay',
     startsAtOnce_other: 'All start as soon as you pay',

@@ -40,6 +40,7 @@ export const tickets: RomanianTexts<typeof en.tickets> = {
   },
   purchase: {
     title: 'Cumpără un bilet',
+    choose: 'Alege un bilet',
     quantity: 'Cantitate',
     startsAtOnce_one: 'Valabil imediat după plată',
     startsAtOnce_few: 'Valabile imediat după plată',

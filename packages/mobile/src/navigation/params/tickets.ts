@@ -1,5 +1,6 @@
 export type TicketsStackParams = {
-  TicketPurchase: { productId?: string; quantity?: number } | undefined;
+  /** Without `productId` the first product is selected; with null, none is. */
+  TicketPurchase: { productId?: string | null; quantity?: number } | undefined;
   TicketView: { ticketId: string };
   SubscriptionView: { subscriptionId: string };
 };

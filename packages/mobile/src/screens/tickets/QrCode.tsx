@@ -19,7 +19,7 @@ export const QrCode = memo(function QrCode({ payload, size }: QrCodeProps) {
 
   return (
     <View
-      style={{ padding, borderRadius: radius.card, backgroundColor: white }}
+      style={{ padding, borderRadius: radius.input, backgroundColor: white }}
     >
       <QRCode
         testID="qr-code"

@@ -44,6 +44,17 @@ it('multiplies the price by the quantity', async () => {
   expect(screen.getByText('Buy 2 tickets · 8.00 RON')).toBeOnTheScreen();
 });
 
+it.each([null, 'withdrawn'])(
+  'selects nothing for productId %s',
+  async productId => {
+    await renderPurchase({ productId });
+
+    expect(
+      await screen.findByRole('button', { name: 'Choose a ticket' })
+    ).toBeDisabled();
+  }
+);
+
 it('sells at most ten tickets at once', async () => {
   await renderPurchase({ quantity: 10 });
 

@@ -17,13 +17,13 @@ import { formatQuantity } from '../../../helpers/orderLines';
 import { getEpochMs, MINUTE_MS } from '../../../helpers/time';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import type { Ticket } from '../../../services/generated';
 import { spacing } from '../../../theme';
 import { QrCode } from '../QrCode';
 import type { TicketGroup } from '../ticketGroups';
 
 const EXPIRY_WARNING_MS = 5 * MINUTE_MS;
-const QR_SIZE = 84;
 
 export function ActiveTicketCard({
   firstTicket: ticket,
@@ -32,6 +32,7 @@ export function ActiveTicketCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatShortDateTime, getLocalizedText } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const time = useClockValue(nowMs =>
     formatShortDateTime(ticket.validUntil, nowMs)
   );
@@ -55,16 +56,23 @@ export function ActiveTicketCard({
         <ActiveCardHeader
           icon={BusIcon}
           title={title}
-          badge={<Badge tone={tone} label={status} />}
+          badge={
+            (isEnding || !isNarrow) && <Badge tone={tone} label={status} />
+          }
         />
-        <Row isSpread style={styles.body}>
+        <Row style={styles.body}>
           <View style={styles.time}>
-            <Countdown endsAt={ticket.validUntil} />
+            <Countdown
+              adjustsFontSizeToFit
+              numberOfLines={1}
+              variant={isNarrow ? 'display' : 'timer'}
+              endsAt={ticket.validUntil}
+            />
             <Text variant="caption" color="textSecondary">
               {validity}
             </Text>
           </View>
-          <QrCode payload={ticket.qrPayload} size={QR_SIZE} />
+          <QrCode payload={ticket.qrPayload} size={isNarrow ? 72 : 84} />
         </Row>
         <TimeLeftBar
           startsAt={ticket.validFrom}
@@ -78,6 +86,6 @@ export function ActiveTicketCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.m },
-  body: { rowGap: spacing.m, marginBottom: spacing.xs },
-  time: { flexShrink: 1 },
+  body: { marginBottom: spacing.xs },
+  time: { flex: 1 },
 });

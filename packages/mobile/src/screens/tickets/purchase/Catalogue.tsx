@@ -9,7 +9,7 @@ import { PRODUCT_ICONS } from '../productIcons';
 
 interface CatalogueProps {
   products: Product[];
-  selectedId: string;
+  selectedId?: string;
   onSelect: (productId: string) => void;
 }
 

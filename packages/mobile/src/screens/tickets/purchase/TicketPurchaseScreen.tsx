@@ -1,7 +1,9 @@
 import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   EmptyState,
+  OfflineBanner,
   QueryFallback,
   Skeleton,
   SkeletonGroup,
@@ -10,7 +12,8 @@ import {
 import { useProducts } from '../../../hooks/useProducts';
 import type { StackScreenProps } from '../../../navigation/params';
 import { radius } from '../../../theme';
-import { PurchaseForm } from './PurchaseForm';
+import { Catalogue } from './Catalogue';
+import { Checkout } from './Checkout';
 
 const SKELETON_CARD_COUNT = 4;
 
@@ -22,23 +25,21 @@ export function TicketPurchaseScreen({
   const { t } = useTranslation();
   const query = useProducts();
   const products = query.data ?? [];
-  const { productId, quantity = 1 } = route.params ?? {};
-  const product = products.find(({ id }) => id === productId) ?? products[0];
+  const { productId = products[0]?.id, quantity = 1 } = route.params ?? {};
+  const product = products.find(({ id }) => id === productId);
+  const title = t('tickets.purchase.title');
 
-  if (product) {
+  if (!query.data) {
     return (
-      <PurchaseForm
-        products={products}
-        product={product}
-        quantity={product.kind === 'subscription' ? 1 : quantity}
-        onChange={selection => navigation.setParams(selection)}
-      />
+      <StackScreen title={title}>
+        <QueryFallback query={query} skeleton={<CatalogueSkeleton />} />
+      </StackScreen>
     );
   }
 
-  return (
-    <StackScreen title={t('tickets.purchase.title')}>
-      {query.data ? (
+  if (products.length === 0) {
+    return (
+      <StackScreen title={title}>
         <EmptyState
           icon={StorefrontIcon}
           title={t('tickets.purchase.emptyTitle')}
@@ -49,9 +50,32 @@ export function TicketPurchaseScreen({
             onPress: () => void query.refetch(),
           }}
         />
-      ) : (
-        <QueryFallback query={query} skeleton={<CatalogueSkeleton />} />
-      )}
+      </StackScreen>
+    );
+  }
+
+  const footer = product ? (
+    <Checkout
+      product={product}
+      quantity={product.kind === 'subscription' ? 1 : quantity}
+      onQuantityChange={value => navigation.setParams({ quantity: value })}
+    />
+  ) : (
+    <Button
+      isDisabled
+      label={t('tickets.purchase.choose')}
+      onPress={() => undefined}
+    />
+  );
+
+  return (
+    <StackScreen title={title} footer={footer}>
+      <OfflineBanner message={t('tickets.purchase.offline')} />
+      <Catalogue
+        products={products}
+        selectedId={product?.id}
+        onSelect={id => navigation.setParams({ productId: id })}
+      />
     </StackScreen>
   );
 }

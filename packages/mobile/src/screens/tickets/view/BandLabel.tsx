@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text, type IconGlyph } from '../../../components';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { spacing, type ColorName } from '../../../theme';
 
 interface BandLabelProps {
@@ -12,8 +13,9 @@ interface BandLabelProps {
 }
 
 export function BandLabel({ icon, label, color, children }: BandLabelProps) {
+  const paddingVertical = useIsNarrowScreen() ? 10 : 18;
   return (
-    <Row accessible isSpread style={styles.row}>
+    <Row accessible isSpread style={[styles.row, { paddingVertical }]}>
       <Row>
         <Icon icon={icon} size={26} color={color} weight="fill" />
         <Text variant="title" weight="bold" color={color}>
@@ -26,5 +28,5 @@ export function BandLabel({ icon, label, color, children }: BandLabelProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 18, paddingHorizontal: spacing.screen },
+  row: { paddingHorizontal: spacing.screen },
 });

@@ -12,7 +12,7 @@ import { ValidityBand } from './ValidityBand';
 
 // The QR code's largest share of the window that leaves the countdown in view.
 const QR_WIDTH_FRACTION = 0.72;
-const QR_HEIGHT_FRACTION = 0.36;
+const QR_HEIGHT_FRACTION = 0.345;
 
 interface ValidTicketProps {
   item: Valid<Ticket | Subscription>;

@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { OfflineBanner, StackScreen } from '../../../components';
 import { SelectedCardRow } from '../../../components/payment/SelectedCardRow';
 import { usePayment } from '../../../components/payment/usePayment';
 import { formatQuantity } from '../../../helpers/orderLines';
@@ -10,27 +8,23 @@ import type { Product } from '../../../services/generated';
 import { createOrder } from '../../../services/orders';
 import { useShowPurchase } from '../useShowPurchase';
 import { BuyButton } from './BuyButton';
-import { Catalogue } from './Catalogue';
 import { ProductPaymentSheet } from './ProductPaymentSheet';
 import { QuantityRow } from './QuantityRow';
 
 /** The height, in points at the default text size, that the full footer needs. */
 const MIN_FULL_FOOTER_HEIGHT = 700;
 
-interface PurchaseFormProps {
-  products: Product[];
+interface CheckoutProps {
   product: Product;
   quantity: number;
-  onChange: (selection: { productId?: string; quantity?: number }) => void;
+  onQuantityChange: (quantity: number) => void;
 }
 
-export function PurchaseForm({
-  products,
+export function Checkout({
   product,
   quantity,
-  onChange,
-}: PurchaseFormProps) {
-  const { t } = useTranslation();
+  onQuantityChange,
+}: CheckoutProps) {
   const { api } = useServices();
   const { getLocalizedText } = useFormatters();
   const { height, fontScale } = useWindowDimensions();
@@ -53,13 +47,13 @@ export function PurchaseForm({
     onPaid: showPurchase,
   });
 
-  const footer = (
+  return (
     <>
       {!isSubscription && (
         <QuantityRow
           quantity={quantity}
           isCompact={isCompact}
-          onChange={value => onChange({ quantity: value })}
+          onChange={onQuantityChange}
         />
       )}
       {!isCompact && <SelectedCardRow payment={payment} />}
@@ -68,22 +62,11 @@ export function PurchaseForm({
         quantity={quantity}
         onPress={payment.openSheet}
       />
-    </>
-  );
-
-  return (
-    <StackScreen title={t('tickets.purchase.title')} footer={footer}>
-      <OfflineBanner message={t('tickets.purchase.offline')} />
-      <Catalogue
-        products={products}
-        selectedId={product.id}
-        onSelect={productId => onChange({ productId })}
-      />
       <ProductPaymentSheet
         payment={payment}
         product={product}
         quantity={quantity}
       />
-    </StackScreen>
+    </>
   );
 }
