@@ -70,10 +70,11 @@ export function listIdempotencyKeys(api: MockApi): string[] {
     .map(({ headers }) => String(headers['idempotency-key']));
 }
 
-/** Makes the lookup of the latest `POST /orders` find `order`. */
+/** Returns the route that looks up the latest `POST /orders`. */
+export function getLookupRoute(api: MockApi) {
+  return `GET /orders/by-key/${listIdempotencyKeys(api).at(-1)}` as const;
+}
+
 export function serveOrderLookup(api: MockApi, order: Order) {
-  api.setResponse(
-    `GET /orders/by-key/${listIdempotencyKeys(api).at(-1)}`,
-    order
-  );
+  api.setResponse(getLookupRoute(api), order);
 }

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { SECOND_MS } from '../helpers/time';
 import { listCurrentTickets } from '../services/tickets';
-import { PAYMENT_QUERY_META } from './paymentQueries';
+import { hasRefetchFailed, PAYMENT_QUERY_META } from './paymentQueries';
 import { useAppStore } from './useAppStore';
 import { useIsSignedIn } from './useIsSignedIn';
 import { useServices } from './useServices';
 import { useValidEntitlements } from './useValidEntitlements';
 
-const PENDING_POLL_INTERVAL_MS = 3 * SECOND_MS;
+const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Reads the tickets from the phone's storage, which `query` keeps up to date. */
 export function useActiveTickets() {
@@ -26,7 +26,10 @@ export function useActiveTickets() {
       return tickets;
     },
     enabled: useIsSignedIn(),
-    refetchInterval: pendingTickets.length > 0 && PENDING_POLL_INTERVAL_MS,
+    // A failed refetch may have been the one that follows a payment.
+    refetchInterval: ({ state }) =>
+      (pendingTickets.length > 0 || hasRefetchFailed(state)) &&
+      POLL_INTERVAL_MS,
     meta: PAYMENT_QUERY_META,
   });
 

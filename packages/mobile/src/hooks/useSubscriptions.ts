@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { SECOND_MS } from '../helpers/time';
 import { listSubscriptions } from '../services/subscriptions';
-import { PAYMENT_QUERY_META } from './paymentQueries';
+import { hasRefetchFailed, PAYMENT_QUERY_META } from './paymentQueries';
 import { useAppStore } from './useAppStore';
 import { useIsSignedIn } from './useIsSignedIn';
 import { useServices } from './useServices';
 import { useValidEntitlements } from './useValidEntitlements';
 
-const RENEWAL_POLL_INTERVAL_MS = 5 * SECOND_MS;
+const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Reads the subscriptions from the phone's storage, which `query` keeps up to date. */
 export function useSubscriptions() {
@@ -24,7 +24,8 @@ export function useSubscriptions() {
       return subscriptions;
     },
     enabled: useIsSignedIn(),
-    refetchInterval: isRenewing && RENEWAL_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      (isRenewing || hasRefetchFailed(state)) && POLL_INTERVAL_MS,
     meta: PAYMENT_QUERY_META,
   });
 

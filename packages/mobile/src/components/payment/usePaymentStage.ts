@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
 import { SECOND_MS } from '../../helpers/time';
 import { useClockValue } from '../../hooks/useClockValue';
+import { useServices } from '../../hooks/useServices';
 import type { Order } from '../../services/generated';
 import type { PaymentAttempt } from '../../stores/walletStore';
 
@@ -18,11 +20,18 @@ export function usePaymentStage(
   order: Order | null,
   isSending: boolean
 ): PaymentStage {
+  const { clock } = useServices();
+  // The time that the rider spends on a challenge is not the bank's delay.
+  const isWaiting = order?.status === 'created' && order.challengeUrl === null;
+  const deadlineMs = useMemo(
+    () => (isWaiting ? clock.getNowMs() + DELAY_THRESHOLD_MS : Infinity),
+    [clock, isWaiting]
+  );
+
   return useClockValue(nowMs => {
     if (!attempt) return 'ready';
     if (isSending) return 'processing';
     if (!order) return 'unanswered';
-    const isOverdue = nowMs - attempt.sentAtMs >= DELAY_THRESHOLD_MS;
-    return order.status === 'created' && isOverdue ? 'delayed' : 'processing';
+    return nowMs >= deadlineMs ? 'delayed' : 'processing';
   });
 }

@@ -49,6 +49,8 @@ export const tickets = {
     renewalNote_one: 'Starts today and renews every day. Cancel any time.',
     renewalNote_other:
       'Starts today and renews every {{count}} days. Cancel any time.',
+    downloading:
+      'No need to pay again. It appears here as soon as we can reach Drumo.',
     alreadyValid: 'You already have this ticket, valid until {{time}}.',
     alreadyPending:
       'An earlier payment for this ticket is still being confirmed.',

@@ -59,6 +59,7 @@ export const tickets: RomanianTexts<typeof en.tickets> = {
       'Începe azi și se reînnoiește la fiecare {{count}} zile. Poți renunța oricând.',
     renewalNote_other:
       'Începe azi și se reînnoiește la fiecare {{count}} de zile. Poți renunța oricând.',
+    downloading: 'Nu plăti din nou. Apare aici imediat ce revine conexiunea.',
     alreadyValid: 'Ai deja acest bilet, valabil până la {{time}}.',
     alreadyPending:
       'O plată anterioară pentru acest bilet încă așteaptă confirmarea.',

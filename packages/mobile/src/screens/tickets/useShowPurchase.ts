@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
 import type { Order } from '../../services/generated';
 
 /** Returns a function that opens what a paid order bought, above the Tickets tab. */
 export function useShowPurchase() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { stores } = useServices();
+  const { showToast } = useToast();
   const openTab = useOpenTab();
 
   return (order: Order) => {
@@ -19,10 +23,18 @@ export function useShowPurchase() {
     );
 
     openTab('Tickets');
-    if (ticket) navigation.navigate('TicketView', { ticketId: ticket.id });
-    if (subscription)
+    if (ticket) {
+      navigation.navigate('TicketView', { ticketId: ticket.id });
+    } else if (subscription) {
       navigation.navigate('SubscriptionView', {
         subscriptionId: subscription.id,
       });
+    } else {
+      showToast({
+        tone: 'accent',
+        title: t('wallet.payment.paid'),
+        message: t('tickets.purchase.downloading'),
+      });
+    }
   };
 }

@@ -5,6 +5,7 @@ import { setUpMockApi } from '../../../../test/mockApi';
 import { openPaymentSheet } from '../../../../test/openPaymentSheet';
 import {
   createOrder,
+  getLookupRoute,
   serveCards,
   serveOrderLookup,
 } from '../../../../test/paymentFixtures';
@@ -111,6 +112,9 @@ it('disables paying offline and says why', async () => {
 
 it('offers to cancel a payment that the bank delays', async () => {
   const app = await payWithResponse(createOrder({ status: 'created' }));
+  await waitFor(() =>
+    expect(api.listRequests(getLookupRoute(api))).not.toEqual([])
+  );
 
   await app.advanceTime(6000);
 

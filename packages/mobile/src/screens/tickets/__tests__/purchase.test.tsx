@@ -101,6 +101,21 @@ it('opens the ticket once it is paid', async () => {
   expect(await screen.findByLabelText('QR code 7K4M-92QD')).toBeOnTheScreen();
 });
 
+it('confirms the payment when its ticket cannot be fetched', async () => {
+  api.setHandler('POST /orders', () => {
+    api.setHandler('GET /tickets', () => 'disconnect');
+    return { status: 201, body: createOrder() };
+  });
+  await renderPurchase();
+
+  await pressButton('Buy ticket · 4.00 RON');
+  await pressButton('Pay 4.00 RON');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /Payment confirmed.*No need to pay again/
+  );
+});
+
 it('opens the ticket of an interrupted payment at the next start', async () => {
   const device = await killAppInMidPayment();
   serveOrderLookup(api, createOrder());

@@ -7,6 +7,7 @@ import {
   StyleSheet,
   useWindowDimensions,
 } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Countdown } from '../../../components';
 import type { Valid } from '../../../helpers/entitlements';
@@ -29,6 +30,10 @@ export function TicketPager({ tickets, initialTicket }: TicketPagerProps) {
   const initialIndex = tickets.indexOf(initialTicket);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const pageCount = tickets.length;
+
+  function updatePageIndex(offsetX: number) {
+    setPageIndex(clamp(Math.round(offsetX / width), 0, pageCount - 1));
+  }
 
   const title =
     pageCount > 1
@@ -62,7 +67,7 @@ export function TicketPager({ tickets, initialTicket }: TicketPagerProps) {
         initialNumToRender={1}
         windowSize={3}
         onScroll={({ nativeEvent }) =>
-          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+          updatePageIndex(nativeEvent.contentOffset.x)
         }
       />
       {pageCount > 1 && (
