@@ -10,6 +10,7 @@ import {
   serveOrderLookup,
 } from '../../../../test/paymentFixtures';
 import { pressButton } from '../../../../test/userActions';
+import type { Order } from '../../../services/generated';
 
 const api = setUpMockApi();
 const CHALLENGED_ORDER = createOrder({
@@ -20,8 +21,11 @@ const CANCEL_ROUTE = `POST /orders/${CHALLENGED_ORDER.id}/cancel` as const;
 
 beforeEach(() => serveCards(api));
 
-async function payWithResponse(order: object) {
-  api.setResponse('POST /orders', order, 201);
+async function payWithResponse(order: Order) {
+  api.setHandler('POST /orders', () => {
+    serveOrderLookup(api, order);
+    return { status: 201, body: order };
+  });
   const app = await openPaymentSheet(api);
   await pressButton('Pay 8.00 RON');
   return app;
