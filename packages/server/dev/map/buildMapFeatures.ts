@@ -10,6 +10,7 @@ import {
   type OsmWay,
 } from '../../src/planner/osm/osmData.js';
 import { extractPlaces } from '../../src/planner/places/extractPlaces.js';
+import type { Place } from '../../src/planner/places/placeData.js';
 import { findAreaKind, findLineKind, getLabelKind } from './featureKinds.js';
 
 const MIN_RING_LENGTH = 4;
@@ -84,8 +85,17 @@ function convertWay(osm: OsmData, way: OsmWay): MapFeature[] {
 }
 
 function listLabels(osm: OsmData): MapFeature[] {
-  return extractPlaces(osm)
-    .landmarks.sort((left, right) => right.prominence - left.prominence)
+  const { landmarks } = extractPlaces(osm);
+  // A district is often mapped twice: as a point and as an area.
+  const isRepeated = (place: Place) =>
+    place.category === 'district' &&
+    place !==
+      landmarks.find(
+        ({ name, category }) => name === place.name && category === 'district'
+      );
+  return landmarks
+    .filter(landmark => !isRepeated(landmark))
+    .sort((left, right) => right.prominence - left.prominence)
     .map(landmark =>
       createFeature(
         { kind: getLabelKind(landmark), name: landmark.name },

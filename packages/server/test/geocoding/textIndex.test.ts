@@ -28,6 +28,7 @@ describe('text index', () => {
     ['b-dul', 'b-dul eroilor', 'Bulevardul Eroilor'],
     ['p-ța', 'p-ța sfatului', 'Piața Sfatului'],
     ['sf.', 'sf. nicolae', 'Biserica Sfântul Nicolae'],
+    ['a wrong street type', 'str. eroilor', 'Bulevardul Eroilor'],
     ['word order', 'mare stefan', 'Strada Ștefan cel Mare'],
     ['unfinished words', 'pia sfat', 'Piața Sfatului'],
     ['a missing letter', 'sftului', 'Piața Sfatului'],

@@ -11,6 +11,7 @@ import {
 } from '../../../src/device/useCameraSync';
 import {
   createMap,
+  isSoftwareRendered,
   listenForPresses,
   readRegion,
   ZOOM_OFFSET,
@@ -31,6 +32,7 @@ function publishIdleState(map: MapLibreMap) {
 export function PreviewMapView(props: MapViewProps) {
   const { camera, padding, colorScheme, polygons, polylines } = props;
   const containerRef = useRef<HTMLDivElement>(null);
+  const canAnimate = useRef(false);
   const [map, setMap] = useState<MapLibreMap>();
   const [size, setSize] = useState({ width: 0, height: 0 });
 
@@ -44,7 +46,7 @@ export function PreviewMapView(props: MapViewProps) {
       center: toLngLat(center),
       zoom: zoom - ZOOM_OFFSET,
       padding,
-      duration: isAnimated ? CAMERA_ANIMATION_MS : 0,
+      duration: isAnimated && canAnimate.current ? CAMERA_ANIMATION_MS : 0,
     });
   }
 
@@ -68,6 +70,7 @@ export function PreviewMapView(props: MapViewProps) {
   useEffect(() => {
     if (!containerRef.current) return;
     const newMap = createMap(containerRef.current, createStyle());
+    canAnimate.current = !isSoftwareRendered(newMap);
     publishIdleState(newMap);
     listenForPresses(newMap, {
       onPress: () => reportPress(),

@@ -42,6 +42,15 @@ export function createMap(
   return map;
 }
 
+/** Without a GPU a frame takes so long that an animation only delays the result. */
+export function isSoftwareRendered(map: MapLibreMap): boolean {
+  const context = map.getCanvas().getContext('webgl2');
+  const info = context?.getExtension('WEBGL_debug_renderer_info');
+  const renderer: unknown =
+    info && context?.getParameter(info.UNMASKED_RENDERER_WEBGL);
+  return /SwiftShader|llvmpipe/.test(String(renderer));
+}
+
 export function readRegion(map: MapLibreMap): MapRegion {
   const bounds = map.getBounds();
   return {

@@ -29,7 +29,7 @@ const JOIN_RADIUS_METRES = 30;
 const MAX_ALLEY_METRES = 190;
 const MAX_BLOCK_RADIUS_METRES = 110;
 const BLOCK_RAY_COUNT = 72;
-const MAIN_SQUARE: Point = [0, 0];
+export const MAIN_SQUARE: Point = [0, 0];
 
 export interface Town {
   network: StreetNetwork;

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import type { OsmTags } from '../../../src/planner/osm/osmData.js';
-import type { Town } from './generateTown.js';
+import { MAIN_SQUARE, TOWN_NAME, type Town } from './generateTown.js';
 import { DISTRICTS } from './plan/districts.js';
 import { RAILWAY, RIVER } from './plan/landscape.js';
 import {
@@ -92,6 +92,7 @@ export function renderOsmXml(town: Town): string {
     return id;
   }
 
+  addNode(MAIN_SQUARE, { place: 'city', name: TOWN_NAME });
   for (const { center, name } of DISTRICTS) {
     addNode(center, { place: 'suburb', name });
   }

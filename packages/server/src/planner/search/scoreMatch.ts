@@ -1,7 +1,7 @@
 // Rates a match from 0 to 1. Unlike a BM25 score, the rating is comparable
 // between indexes and can be weighed against distance.
 
-/** Words that say what kind of street a name is; riders often leave them out. */
+/** Words that say what kind of street a name is; riders omit or confuse them. */
 const STREET_TYPES = new Set([
   'aleea',
   'bulevardul',
@@ -15,8 +15,15 @@ const PREFIX_QUALITY = 0.7;
 const PREFIX_LENGTH_QUALITY = 0.25;
 const TYPO_QUALITY = 0.55;
 const KEYWORD_FACTOR = 0.7;
+const WRONG_STREET_TYPE_FACTOR = 0.75;
 const UNMATCHED_WORDS_PENALTY = 0.25;
 const UNMATCHED_START_PENALTY = 0.1;
+
+/** Returns `words` without street types, unless nothing else would be left. */
+export function listDistinctiveWords(words: string[]): string[] {
+  const distinctiveWords = words.filter(word => !STREET_TYPES.has(word));
+  return distinctiveWords.length > 0 ? distinctiveWords : words;
+}
 
 function rateWord(queryWord: string, word: string): number {
   if (word === queryWord) return 1;
@@ -27,7 +34,7 @@ function rateWord(queryWord: string, word: string): number {
 
 /** Rates how much of the name the query accounts for; its first word counts extra. */
 function rateCoverage(nameWords: string[], matchedWords: string[]): number {
-  const words = nameWords.filter(word => !STREET_TYPES.has(word));
+  const words = listDistinctiveWords(nameWords);
   const unmatchedWords = words.filter(word => !matchedWords.includes(word));
   if (unmatchedWords.length === 0) return 1;
 
@@ -43,8 +50,9 @@ export function scoreMatch(
   nameWords: string[],
   matchedWords: string[]
 ): number {
+  const distinctiveWords = listDistinctiveWords(queryWords);
   let qualitySum = 0;
-  for (const queryWord of queryWords) {
+  for (const queryWord of distinctiveWords) {
     const ratings = matchedWords.map(word => {
       const rating = rateWord(queryWord, word) || TYPO_QUALITY;
       return nameWords.includes(word) ? rating : rating * KEYWORD_FACTOR;
@@ -52,6 +60,11 @@ export function scoreMatch(
     qualitySum += Math.max(...ratings);
   }
 
-  const quality = qualitySum / queryWords.length;
+  const hasWrongStreetType = queryWords.some(
+    word => !distinctiveWords.includes(word) && !nameWords.includes(word)
+  );
+  const quality =
+    (qualitySum / distinctiveWords.length) *
+    (hasWrongStreetType ? WRONG_STREET_TYPE_FACTOR : 1);
   return quality * rateCoverage(nameWords, matchedWords);
 }

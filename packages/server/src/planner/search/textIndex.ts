@@ -1,7 +1,7 @@
 // Name search that forgives case, diacritics, abbreviations, word order,
 // unfinished words and a typo.
 import MiniSearch, { type Query } from 'minisearch';
-import { scoreMatch } from './scoreMatch.js';
+import { listDistinctiveWords, scoreMatch } from './scoreMatch.js';
 import { splitWords } from './splitWords.js';
 
 const MIN_TYPO_WORD_LENGTH = 4;
@@ -64,7 +64,7 @@ export function createTextIndex<Item>(
   return {
     searchItems(query) {
       const queryWords = splitWords(query).slice(0, MAX_QUERY_WORD_COUNT);
-      const queries = queryWords.map(createWordQuery);
+      const queries = listDistinctiveWords(queryWords).map(createWordQuery);
       return engine
         .search({ combineWith: 'AND', queries })
         .map(({ id, terms }) => ({

@@ -93,7 +93,7 @@ describe('recent places', () => {
   it('survive a restart', async () => {
     const { device } = await openSearch();
     await pickStation('To');
-    screen.unmount();
+    await screen.unmountAsync();
 
     await renderApp(api, { device });
 

@@ -81,7 +81,9 @@ function BuyButton({ suggestion }: { suggestion?: SuggestedTicket }) {
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
   const openPurchase = useSignInGate('ticket', () =>
-    navigation.navigate('TicketPurchase', { productId: suggestion?.productId })
+    navigation.navigate('TicketPurchase', {
+      productId: suggestion?.productId ?? null,
+    })
   );
 
   return (

@@ -7,11 +7,21 @@ import type { Colors } from '../../../theme/colors';
 import { DestinationPin, OriginDot, StopRing } from './RouteMarkers';
 
 const LINE_WIDTH = 5.5;
-const OUTLINE_WIDTH = 8.5;
+const OUTLINE_WIDTH = 8;
+const OUTLINE_BRIGHTNESS = 0.6;
 
 export function getLegColor(leg: JourneyLeg, colors: Colors): string {
   if (leg.mode === 'bus') return leg.line.colour ?? colors.accentFill;
   return leg.mode === 'bike' ? colors.success : colors.accent;
+}
+
+/** `color` is `#RRGGBB`. */
+function darkenColor(color: string): string {
+  return color.replace(/\w\w/g, channel =>
+    Math.round(parseInt(channel, 16) * OUTLINE_BRIGHTNESS)
+      .toString(16)
+      .padStart(2, '0')
+  );
 }
 
 function decodeLegPoints(leg: JourneyLeg): MapPoint[] {
@@ -32,7 +42,7 @@ export function createRouteLines(
     if (leg.mode === 'walk') return { ...line, isDotted: true };
 
     // The outline keeps a yellow or white line visible on a light map.
-    const color = leg.mode === 'bus' ? colors.black : colors.surface;
+    const color = darkenColor(line.color);
     const id = `${line.id}-outline`;
     return [{ ...line, id, color, width: OUTLINE_WIDTH }, line];
   });

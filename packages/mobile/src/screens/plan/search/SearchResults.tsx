@@ -44,7 +44,7 @@ export function SearchResults({ text, ...listProps }: SearchResultsProps) {
     <>
       <PlaceList places={places} {...listProps} />
       <Text variant="caption" color="textSecondary" align="center">
-        {city?.attributions.join(' · ')}
+        {city?.attributions.join('\n')}
       </Text>
     </>
   );
