@@ -11,7 +11,7 @@ const MAX_STATION_COUNT = 60;
 const SERVICE_RADIUS_METRES = 4500;
 const CENTRE_SPACING_METRES = 300;
 const SPACING_GROWTH_PER_METRE = 0.08;
-const STOP_OFFSET_METRES = 20;
+const STOP_OFFSET_METRES = 70;
 
 // By distance from the centre, so that every state of a pin appears near it.
 const EXCEPTIONS_BY_INDEX: Record<number, Partial<StationDefinition>> = {

@@ -29,10 +29,11 @@ export const bikes = {
     outdated: 'may be outdated',
     closed: 'closed',
     returnsOnly: 'returns only',
-    notRenting: "This station isn't renting bikes right now.",
+    notRenting: "This station isn't renting right now",
     notReturning: "This station isn't taking returns right now.",
-    noBikes: 'There are no bikes here right now.',
+    noBikes: 'No bikes here right now',
     alternative: 'Nearest bikes: {{name}} · {{distance}}',
+    showAlternative: 'Show that station',
   },
   unlock: {
     action: 'Unlock',

@@ -47,11 +47,14 @@ export function StationDetail(props: StationDetailProps) {
           },
         ]}
       />
-      <TariffCaption tariff={stationList.tariff} />
+      {hasBikes(station) ? (
+        <TariffCaption tariff={stationList.tariff} />
+      ) : (
+        <NoBikesNotice {...props} />
+      )}
       {station.isRenting && !station.isReturning && (
         <Banner message={t('bikes.station.notReturning')} />
       )}
-      {!hasBikes(station) && <NoBikesNotice {...props} />}
       {station.isRenting && (
         <UnlockActions
           stationId={station.stationId}
@@ -71,19 +74,22 @@ function NoBikesNotice({
   const { formatDistance } = useFormatters();
   const [nearest] = sortByDistance(stationList.items.filter(hasBikes), station);
 
-  const action = nearest && {
-    label: t('bikes.station.alternative', {
-      name: nearest.station.name,
-      distance: formatDistance(nearest.distanceMetres),
-    }),
-    onPress: () => onSelectStation(nearest.station.stationId),
-  };
+  const reason = t(
+    station.isRenting ? 'bikes.station.noBikes' : 'bikes.station.notRenting'
+  );
+  if (!nearest) return <Banner message={reason} />;
+
   return (
     <Banner
-      message={t(
-        station.isRenting ? 'bikes.station.noBikes' : 'bikes.station.notRenting'
-      )}
-      action={action}
+      title={reason}
+      message={t('bikes.station.alternative', {
+        name: nearest.station.name,
+        distance: formatDistance(nearest.distanceMetres),
+      })}
+      action={{
+        label: t('bikes.station.showAlternative'),
+        onPress: () => onSelectStation(nearest.station.stationId),
+      }}
     />
   );
 }

@@ -1,14 +1,16 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { createStylesHook, radius, useTheme } from '../../../theme';
 
 const CORNER_ANGLES = ['0deg', '90deg', '180deg', '270deg'];
-const MAX_SIZE = 240;
+/** Keeps the corners clear of the torch button. */
+const SIDE_MARGIN = 84;
 
 export function Viewfinder({ isBusy }: { isBusy: boolean }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxHeight = useWindowDimensions().width - 2 * SIDE_MARGIN;
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, { maxHeight }]}>
       {CORNER_ANGLES.map(rotate => (
         <View key={rotate} style={[styles.layer, { transform: [{ rotate }] }]}>
           <View style={styles.corner} />
@@ -22,7 +24,6 @@ export function Viewfinder({ isBusy }: { isBusy: boolean }) {
 const useStyles = createStylesHook(({ colors }) => ({
   frame: {
     height: '100%',
-    maxHeight: MAX_SIZE,
     aspectRatio: 1,
     justifyContent: 'center',
   },
