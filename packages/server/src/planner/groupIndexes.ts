@@ -1,7 +1,18 @@
-export interface IndexGroups {
+interface IndexGroups {
   /** Key `k` owns the `indexes` from `[k]` up to, not including, `[k + 1]`. */
   offsets: Int32Array;
   indexes: Int32Array;
+}
+
+/** Returns where each group starts when they are stored in sequence, and then the total. */
+export function calculateOffsets(
+  groupSizes: Int32Array | number[]
+): Int32Array {
+  const offsets = new Int32Array(groupSizes.length + 1);
+  groupSizes.forEach((size, index) => {
+    offsets[index + 1] = offsets[index]! + size;
+  });
+  return offsets;
 }
 
 /** Groups the indexes of `keys` by their value in [0, keyCount), with a counting sort. */
@@ -9,9 +20,9 @@ export function groupIndexes(
   keys: Int32Array | number[],
   keyCount: number
 ): IndexGroups {
-  const offsets = new Int32Array(keyCount + 1);
-  for (const key of keys) offsets[key + 1]! += 1;
-  for (let key = 0; key < keyCount; key++) offsets[key + 1]! += offsets[key]!;
+  const groupSizes = new Int32Array(keyCount);
+  for (const key of keys) groupSizes[key]! += 1;
+  const offsets = calculateOffsets(groupSizes);
 
   const nextSlots = offsets.slice();
   const indexes = new Int32Array(keys.length);

@@ -4,8 +4,8 @@ import type { StopTransfer } from '../../src/planner/raptor/Network.js';
 import {
   HORIZON_SECONDS,
   MAX_RIDE_COUNT,
-} from '../../src/planner/raptor/RangeRaptor.js';
-import type { TransitQuery } from '../../src/planner/raptor/TransitQuery.js';
+  type TransitQuery,
+} from '../../src/planner/raptor/TransitQuery.js';
 import {
   getTripRunKey,
   StopTimeStatus,

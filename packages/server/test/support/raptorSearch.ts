@@ -1,9 +1,9 @@
 // Runs the production router, and reports its paths as door-to-door times.
-import { MAX_RIDE_COUNT } from '../../src/planner/raptor/RangeRaptor.js';
-import type {
-  StopLink,
-  TransitPath,
-  TransitQuery,
+import {
+  MAX_RIDE_COUNT,
+  type StopLink,
+  type TransitPath,
+  type TransitQuery,
 } from '../../src/planner/raptor/TransitQuery.js';
 import { TransitRouter } from '../../src/planner/raptor/TransitRouter.js';
 import type { RoutingProblem } from './bruteForceRouter.js';

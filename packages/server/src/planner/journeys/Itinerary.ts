@@ -24,7 +24,7 @@ export interface BusSegment extends Ride {
 export type StreetSegment = WalkSegment | BikeSegment;
 export type Segment = StreetSegment | BusSegment;
 
-export type ModeCombination = 'walk' | 'bike' | 'bus' | 'bike_and_bus';
+type ModeCombination = 'walk' | 'bike' | 'bus' | 'bike_and_bus';
 
 export interface Itinerary {
   segments: Segment[];

@@ -17,7 +17,7 @@ export interface JourneyRequest {
   modes: TravelMode[];
 }
 
-export interface LegBase {
+interface LegBase {
   fromName: string | null;
   toName: string | null;
   from: Coordinates;

@@ -13,8 +13,8 @@ import {
 const USUAL_STOP_WALK_SECONDS = 20 * 60;
 export const MAX_STOP_WALK_SECONDS = 45 * 60;
 const MIN_WINDOW_SECONDS = 60 * 60;
-/** How far the window extends past the earliest possible arrival. */
-const WINDOW_MARGIN_SECONDS = 20 * 60;
+/** The window's length, as a multiple of the time until the earliest arrival. */
+const WINDOW_FACTOR = 1.4;
 
 type LinkPair = [accessLinks: StreetLink[], egressLinks: StreetLink[]];
 
@@ -70,7 +70,7 @@ function searchOnFoot(search: JourneySearch, [access, egress]: LinkPair) {
   );
   const windowSeconds = Math.max(
     MIN_WINDOW_SECONDS,
-    elapsedSeconds + WINDOW_MARGIN_SECONDS
+    Math.round(elapsedSeconds * WINDOW_FACTOR)
   );
   // Past the window, a later first bus might make the same transfer.
   const inWindow = findItineraries(

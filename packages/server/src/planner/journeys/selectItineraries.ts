@@ -16,6 +16,8 @@ const ALWAYS_OFFERED_WALK_SECONDS = 30 * 60;
 const SHORT_WALK_SECONDS = 20 * 60;
 /** A vehicle is worth taking only if it leaves at most this share of the direct walk. */
 const MAX_WALKING_SHARE = 0.7;
+/** What paying for both a bike and a bus must gain over either alone. */
+const MIN_SECOND_FARE_GAIN_SECONDS = 3 * 60;
 
 /** A missing itinerary costs more than any other. */
 function getCost(search: JourneySearch, itinerary: Itinerary | undefined) {
@@ -66,9 +68,13 @@ function listByPriority(
     search
   );
   const bike = ranked.find(item => item.modes === 'bike');
-  // Two fares are worth paying only for the best journey of all.
-  const bikeAndBus =
-    ranked[0]?.modes === 'bike_and_bus' ? ranked[0] : undefined;
+  const maxMixedCost =
+    Math.min(getCost(search, bus), getCost(search, bike)) -
+    MIN_SECOND_FARE_GAIN_SECONDS;
+  const bikeAndBus = ranked.find(
+    item =>
+      item.modes === 'bike_and_bus' && getCost(search, item) <= maxMixedCost
+  );
   const offeredWalk =
     walk && shouldOfferWalk(search, walk, bus) ? walk : undefined;
   return [bus, bike, bikeAndBus, offeredWalk, ...otherBuses].filter(

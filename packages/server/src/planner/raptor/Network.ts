@@ -26,6 +26,8 @@ export interface RaptorRoute extends StopPattern {
   /** Indexed by `trip * stops.length + position`. */
   arrivals: Int32Array;
   departures: Int32Array;
+  /** Each trip's departure from the first stop. */
+  startTimes: Int32Array;
 }
 
 /** The routes that call at each stop. A loop calls at one stop twice. */
@@ -54,8 +56,13 @@ export interface TransferTable {
 export interface Network {
   stopCount: number;
   routes: RaptorRoute[];
-  /** Numbers the positions of all routes: those of route `r` start at `[r]`. */
+  /** A route position is `routeOffsets[route] + position`: one number across all routes. */
   routeOffsets: Int32Array;
-  calls: StopCalls;
+  /** The route's number of trips, at each route position. */
+  tripCounts: Int32Array;
+  boardCalls: StopCalls;
+  alightCalls: StopCalls;
   transfers: TransferTable;
+  /** The same transfers with their ends swapped. */
+  mirroredTransfers: TransferTable;
 }

@@ -7,11 +7,14 @@ import { relaxTransfers } from './relaxTransfers.js';
 import { RemainingRides } from './RemainingRides.js';
 import { createRounds, UNREACHED, type Round } from './Round.js';
 import { RouteScanner } from './RouteScanner.js';
-import type { TransitPath, TransitQuery } from './TransitQuery.js';
-
-export const MAX_RIDE_COUNT = 5;
-/** A path ends less than this long after the query's time. */
-export const HORIZON_SECONDS = 24 * 60 * 60;
+import { tightenArrivalLimit } from './tightenArrivalLimit.js';
+import {
+  HORIZON_SECONDS,
+  MAX_RIDE_COUNT,
+  type StopLink,
+  type TransitPath,
+  type TransitQuery,
+} from './TransitQuery.js';
 
 /** Owns the labels, and reuses their memory from one search to the next. */
 export class RangeRaptor {
@@ -20,6 +23,7 @@ export class RangeRaptor {
   private readonly scanner: RouteScanner;
   /** Includes the penalty. UNREACHED for a stop without an egress link. */
   private readonly egressSeconds: Int32Array;
+  private egressLinks: StopLink[] = [];
   private paths: TransitPath[] = [];
 
   constructor(private readonly network: Network) {
@@ -52,8 +56,9 @@ export class RangeRaptor {
 
   private resetSearch({ egressLinks, time }: TransitQuery) {
     this.paths = [];
+    this.egressLinks = egressLinks;
     for (const round of this.rounds) round.resetLabels(time + HORIZON_SECONDS);
-    this.remainingRides.setDestination(egressLinks, MAX_RIDE_COUNT - 1);
+    this.remainingRides.setDestination(egressLinks);
     this.egressSeconds.fill(UNREACHED);
     for (const { stop, seconds, penaltySeconds } of egressLinks) {
       this.egressSeconds[stop] = seconds + penaltySeconds;
@@ -73,8 +78,12 @@ export class RangeRaptor {
       const round = this.rounds[rideCount]!;
       if (previous.markedStops.size === 0) break;
 
-      this.scanner.scanRoutes(previous, round);
+      round.alightedStops.clear();
+      this.scanner.collectRoutes(previous, round);
+      // The final routes go first, so that their arrival prunes the others.
+      this.scanner.scanRoutes('final', previous, round);
       this.reachDestination(rideCount);
+      this.scanner.scanRoutes('other', previous, round);
       if (round.next) relaxTransfers(this.network.transfers, round);
     }
     this.rounds[0]!.markedStops.clear();
@@ -83,18 +92,20 @@ export class RangeRaptor {
   /** Records a path if the round improves the arrival at the destination. */
   private reachDestination(rideCount: number): void {
     const round = this.rounds[rideCount]!;
+    let arrival = round.arrivalLimit;
     let lastStop: number | undefined;
     for (let index = 0; index < round.alightedStops.size; index++) {
       const stop = round.alightedStops.members[index]!;
       const time = round.alightTimes[stop]! + this.egressSeconds[stop]!;
-      if (time < round.destinationTime) {
-        round.improveDestinationTime(time);
+      if (time < arrival) {
+        arrival = time;
         lastStop = stop;
       }
     }
     if (lastStop === undefined) return;
-    this.paths.push(
-      extractPath(this.network, this.rounds, rideCount, lastStop)
-    );
+
+    const { network, rounds, egressLinks } = this;
+    this.paths.push(extractPath(network, rounds, rideCount, lastStop));
+    round.lowerArrivalLimit(tightenArrivalLimit(network, egressLinks, arrival));
   }
 }

@@ -1,76 +1,87 @@
-// A lower bound that the paper does not have: the rides that must follow a
-// route to reach the destination, whatever the times. It spares the last rounds
-// most routes, and lets the first rounds prune with the later rounds' arrivals.
-import { IndexSet } from './IndexSet.js';
-import type { Network, RaptorRoute } from './Network.js';
+// A lower bound that the paper does not have: the rides that are still needed
+// to reach the destination, whatever the times. It keeps the last rounds out of
+// most of the city, and lets early rounds prune with later rounds' arrivals.
+import type { Network } from './Network.js';
 import type { StopLink } from './TransitQuery.js';
 
-const UNCONNECTED = 255;
-
-function listAlightStops({ stops, canAlight }: RaptorRoute): Int32Array {
-  return stops.filter((_stop, position) => canAlight[position]);
-}
-
-/** Adds to `routeIndexes` every route that can be boarded after alighting at `stop`. */
-function addConnectingRoutes(
-  { transfers, calls }: Network,
-  stop: number,
-  routeIndexes: IndexSet
-): void {
-  const endIndex = transfers.offsets[stop + 1]!;
-  for (let index = transfers.offsets[stop]!; index < endIndex; index++) {
-    const toStop = transfers.toStops[index]!;
-    const endCall = calls.offsets[toStop + 1]!;
-    for (let call = calls.offsets[toStop]!; call < endCall; call++) {
-      routeIndexes.add(calls.routeIndexes[call]!);
-    }
-  }
-}
+/** Counting further back costs more than it prunes. What lies beyond gets the next count. */
+const SEARCH_DEPTH = 3;
 
 export class RemainingRides {
-  /** Indexed by route; 0 for a route that serves an egress stop. */
-  readonly counts: Uint8Array;
-  /** The routes from which one can alight at each stop. */
-  private readonly arrivingRoutes: number[][];
-  /** The routes from which one can transfer to each route. */
-  private readonly feederRoutes: number[][];
+  /** The rides needed after alighting at each stop. */
+  readonly byStop: Uint8Array;
+  /** The rides needed after the one that leaves each route position. */
+  readonly byRoutePosition: Uint8Array;
 
-  constructor(network: Network) {
-    const { routes, stopCount } = network;
-    this.counts = new Uint8Array(routes.length);
-    this.arrivingRoutes = Array.from({ length: stopCount }, () => []);
-    this.feederRoutes = routes.map(() => []);
+  private readonly queuedStops: number[] = [];
+  private readonly isBoardingStop: Uint8Array;
+  /** How many of each route's first positions have their count. */
+  private readonly countedLengths: Int32Array;
 
-    const connecting = new IndexSet(routes.length);
-    routes.forEach((route, routeIndex) => {
-      connecting.clear();
-      for (const stop of listAlightStops(route)) {
-        this.arrivingRoutes[stop]!.push(routeIndex);
-        addConnectingRoutes(network, stop, connecting);
-      }
-      for (const other of connecting.members.subarray(0, connecting.size)) {
-        this.feederRoutes[other]!.push(routeIndex);
-      }
-    });
+  constructor(private readonly network: Network) {
+    this.byStop = new Uint8Array(network.stopCount);
+    this.byRoutePosition = new Uint8Array(network.tripCounts.length);
+    this.isBoardingStop = new Uint8Array(network.stopCount);
+    this.countedLengths = new Int32Array(network.routes.length);
   }
 
-  /** Counts by breadth-first search, up to `maxCount`. */
-  setDestination(egressLinks: StopLink[], maxCount: number): void {
-    const { counts } = this;
-    counts.fill(UNCONNECTED);
-    const queue: number[] = [];
-    const visitRoutes = (routeIndexes: number[], count: number) => {
-      for (const routeIndex of routeIndexes) {
-        if (counts[routeIndex] !== UNCONNECTED) continue;
-        counts[routeIndex] = count;
-        if (count < maxCount) queue.push(routeIndex);
-      }
-    };
+  /** Counts by a breadth-first search backwards from the egress stops. */
+  setDestination(egressLinks: StopLink[]): void {
+    const { queuedStops } = this;
+    this.byStop.fill(SEARCH_DEPTH);
+    this.byRoutePosition.fill(SEARCH_DEPTH);
+    this.countedLengths.fill(0);
+    this.isBoardingStop.fill(0);
+    queuedStops.length = 0;
+    for (const { stop } of egressLinks) this.visitStop(stop, 0);
 
-    for (const { stop } of egressLinks)
-      visitRoutes(this.arrivingRoutes[stop]!, 0);
-    for (const routeIndex of queue) {
-      visitRoutes(this.feederRoutes[routeIndex]!, counts[routeIndex]! + 1);
+    for (const stop of queuedStops)
+      this.visitRoutesTo(stop, this.byStop[stop]!);
+  }
+
+  private visitStop(stop: number, rideCount: number): void {
+    if (rideCount >= this.byStop[stop]!) return;
+    this.byStop[stop] = rideCount;
+    this.queuedStops.push(stop);
+  }
+
+  private visitRoutesTo(stop: number, rideCount: number): void {
+    const { offsets, routeIndexes, positions } = this.network.alightCalls;
+    const endCall = offsets[stop + 1]!;
+    for (let call = offsets[stop]!; call < endCall; call++) {
+      const routeIndex = routeIndexes[call]!;
+      if (positions[call]! > this.countedLengths[routeIndex]!) {
+        this.visitRoute(routeIndex, positions[call]!, rideCount);
+      }
+    }
+  }
+
+  private visitRoute(
+    routeIndex: number,
+    alightPosition: number,
+    rideCount: number
+  ): void {
+    const { byRoutePosition, isBoardingStop, countedLengths, network } = this;
+    const { stops, canBoard } = network.routes[routeIndex]!;
+    const routeOffset = network.routeOffsets[routeIndex]!;
+    const startPosition = countedLengths[routeIndex]!;
+    countedLengths[routeIndex] = alightPosition;
+
+    const isLastLevel = rideCount + 1 === SEARCH_DEPTH;
+    for (let position = startPosition; position < alightPosition; position++) {
+      byRoutePosition[routeOffset + position] = rideCount;
+      if (isLastLevel) continue;
+      const stop = stops[position]!;
+      if (isBoardingStop[stop] || !canBoard[position]) continue;
+      isBoardingStop[stop] = 1;
+      this.visitTransfersTo(stop, rideCount + 1);
+    }
+  }
+
+  private visitTransfersTo(stop: number, rideCount: number): void {
+    const { offsets, toStops } = this.network.mirroredTransfers;
+    for (let index = offsets[stop]!; index < offsets[stop + 1]!; index++) {
+      this.visitStop(toStops[index]!, rideCount);
     }
   }
 }

@@ -12,10 +12,10 @@ export const UNREACHED = 2 ** 29;
 export class Round {
   readonly alightTimes: Int32Array;
   readonly boardTimes: Int32Array;
-  destinationTime = UNREACHED;
-  /** The earliest trip that has been ridden on from each position of each route. */
+  /** A path must reach the destination before this time to be worth finding. */
+  arrivalLimit = UNREACHED;
+  /** The earliest trip that has been ridden on from each route position, or the trip count. */
   readonly riddenTrips: Int32Array;
-  readonly laterRoundCount: number;
 
   /** The stops whose alighting time the current departure has improved. */
   readonly alightedStops: IndexSet;
@@ -31,11 +31,11 @@ export class Round {
   readonly transferStops: Int32Array;
 
   constructor(
-    { stopCount, routeOffsets }: Network,
+    private readonly network: Network,
     readonly next: Round | undefined
   ) {
-    this.laterRoundCount = next ? next.laterRoundCount + 1 : 0;
-    this.riddenTrips = new Int32Array(routeOffsets.at(-1)!);
+    const { stopCount, tripCounts } = network;
+    this.riddenTrips = new Int32Array(tripCounts.length);
     this.alightTimes = new Int32Array(stopCount);
     this.boardTimes = new Int32Array(stopCount);
     this.alightedStops = new IndexSet(stopCount);
@@ -47,18 +47,11 @@ export class Round {
     this.transferStops = new Int32Array(stopCount);
   }
 
-  resetLabels(destinationTime: number): void {
+  resetLabels(arrivalLimit: number): void {
     this.alightTimes.fill(UNREACHED);
     this.boardTimes.fill(UNREACHED);
-    this.riddenTrips.fill(UNREACHED);
-    this.destinationTime = destinationTime;
-  }
-
-  /** Returns the destination time of the round that has `rideCount` more rides. */
-  getDestinationTimeAfter(rideCount: number): number {
-    return rideCount === 0
-      ? this.destinationTime
-      : this.next!.getDestinationTimeAfter(rideCount - 1);
+    this.riddenTrips.set(this.network.tripCounts);
+    this.arrivalLimit = arrivalLimit;
   }
 
   recordRide(
@@ -91,10 +84,10 @@ export class Round {
     this.next?.improveBoardTime(stop, time);
   }
 
-  improveDestinationTime(time: number): void {
-    if (time >= this.destinationTime) return;
-    this.destinationTime = time;
-    this.next?.improveDestinationTime(time);
+  lowerArrivalLimit(time: number): void {
+    if (time >= this.arrivalLimit) return;
+    this.arrivalLimit = time;
+    this.next?.lowerArrivalLimit(time);
   }
 }
 

@@ -5,18 +5,17 @@ import { IndexSet } from './IndexSet.js';
 import type { Network, RaptorRoute } from './Network.js';
 import type { RemainingRides } from './RemainingRides.js';
 import { UNREACHED, type Round } from './Round.js';
+import { MAX_RIDE_COUNT } from './TransitQuery.js';
 
 const NO_TRIP = UNREACHED;
 
-/** Trips from this one on can improve nothing beyond the position `routePosition`. */
+/** Returns the first trip that can improve nothing beyond `routePosition`. */
 function getTripLimit(
-  route: RaptorRoute,
   routePosition: number,
   previous: Round,
   round: Round
 ): number {
   return Math.min(
-    route.trips.length,
     previous.riddenTrips[routePosition]!,
     round.riddenTrips[routePosition]!
   );
@@ -27,6 +26,8 @@ export class RouteScanner {
   private readonly queue: IndexSet;
   private readonly firstPositions: Int32Array;
   private readonly lastPositions: Int32Array;
+  /** For target pruning: the time to beat when 0, 1, … more rides must follow. */
+  private readonly timeLimits = new Int32Array(MAX_RIDE_COUNT + 1);
 
   constructor(
     private readonly network: Network,
@@ -37,96 +38,120 @@ export class RouteScanner {
     this.lastPositions = new Int32Array(network.routes.length);
   }
 
-  /** Records in `round` each alighting time that one more ride after `previous` improves. */
-  scanRoutes(previous: Round, round: Round): void {
-    const { markedStops } = previous;
+  /** Queues the routes on which a stop marked in `previous` allows a trip not ridden yet. */
+  collectRoutes(previous: Round, round: Round): void {
+    const { routes, routeOffsets, boardCalls } = this.network;
+    const { offsets, routeIndexes, positions } = boardCalls;
+    const { byRoutePosition } = this.remainingRides;
+    const { markedStops, boardTimes } = previous;
+    const timeLimits = this.readTimeLimits(round);
     this.queue.clear();
+
     for (let index = 0; index < markedStops.size; index++) {
-      this.queueRoutes(markedStops.members[index]!, previous, round);
-    }
-    round.alightedStops.clear();
-    for (let index = 0; index < this.queue.size; index++) {
-      this.scanRoute(this.queue.members[index]!, previous, round);
+      const stop = markedStops.members[index]!;
+      const time = boardTimes[stop]!;
+      const endCall = offsets[stop + 1]!;
+      for (let call = offsets[stop]!; call < endCall; call++) {
+        const routeIndex = routeIndexes[call]!;
+        const position = positions[call]!;
+        const routePosition = routeOffsets[routeIndex]! + position;
+        if (time >= timeLimits[byRoutePosition[routePosition]!]!) continue;
+        const tripLimit = getTripLimit(routePosition, previous, round);
+        if (hasEarlierTrip(routes[routeIndex]!, position, time, tripLimit)) {
+          this.queuePosition(routeIndex, position);
+        }
+      }
     }
   }
 
-  private queueRoutes(stop: number, previous: Round, round: Round): void {
-    const { routes, routeOffsets, calls } = this.network;
-    const time = previous.boardTimes[stop]!;
-    const endCall = calls.offsets[stop + 1]!;
-    for (let call = calls.offsets[stop]!; call < endCall; call++) {
-      const routeIndex = calls.routeIndexes[call]!;
-      if (this.remainingRides.counts[routeIndex]! > round.laterRoundCount)
-        continue;
-      const route = routes[routeIndex]!;
-      const position = calls.positions[call]!;
-      const tripLimit = getTripLimit(
-        route,
-        routeOffsets[routeIndex]! + position,
-        previous,
-        round
-      );
-      if (hasEarlierTrip(route, position, time, tripLimit)) {
-        this.queuePosition(routeIndex, position);
-      }
+  /**
+   * Records in `round` the alighting times that the queued routes of one group
+   * improve. A final route is one that goes on to an egress stop.
+   */
+  scanRoutes(group: 'final' | 'other', previous: Round, round: Round): void {
+    const { byRoutePosition } = this.remainingRides;
+    this.readTimeLimits(round);
+    for (let index = 0; index < this.queue.size; index++) {
+      const routeIndex = this.queue.members[index]!;
+      const start =
+        this.network.routeOffsets[routeIndex]! +
+        this.firstPositions[routeIndex]!;
+      const routeGroup = byRoutePosition[start] === 0 ? 'final' : 'other';
+      if (routeGroup === group) this.scanRoute(routeIndex, previous, round);
     }
+  }
+
+  private readTimeLimits(round: Round): Int32Array {
+    let laterRound: Round | undefined = round;
+    for (let rideCount = 0; rideCount <= MAX_RIDE_COUNT; rideCount++) {
+      this.timeLimits[rideCount] = laterRound?.arrivalLimit ?? -UNREACHED;
+      laterRound = laterRound?.next;
+    }
+    return this.timeLimits;
   }
 
   private queuePosition(routeIndex: number, position: number): void {
     const { queue, firstPositions, lastPositions } = this;
     const isNew = !queue.has(routeIndex);
     queue.add(routeIndex);
-    if (isNew || position < firstPositions[routeIndex]!)
+    if (isNew || position < firstPositions[routeIndex]!) {
       firstPositions[routeIndex] = position;
-    if (isNew || position > lastPositions[routeIndex]!)
+    }
+    if (isNew || position > lastPositions[routeIndex]!) {
       lastPositions[routeIndex] = position;
+    }
   }
 
   private scanRoute(routeIndex: number, previous: Round, round: Round): void {
     const route = this.network.routes[routeIndex]!;
-    const { stops, canBoard, canAlight, arrivals } = route;
+    const { stops, canBoard, canAlight, arrivals, departures } = route;
+    const { byStop, byRoutePosition } = this.remainingRides;
+    const { timeLimits } = this;
     const routeOffset = this.network.routeOffsets[routeIndex]!;
     const lastPosition = this.lastPositions[routeIndex]!;
-    const timeLimit = round.getDestinationTimeAfter(
-      this.remainingRides.counts[routeIndex]!
-    );
     let trip = NO_TRIP;
     let boardPosition = this.firstPositions[routeIndex]!;
 
     for (let position = boardPosition; position < stops.length; position++) {
       const stop = stops[position]!;
+      const routePosition = routeOffset + position;
 
       if (trip !== NO_TRIP) {
         const time = arrivals[trip * stops.length + position]!;
-        // The paper's target pruning, then its local pruning.
-        if (time >= timeLimit) trip = NO_TRIP;
-        else if (time < round.alightTimes[stop]! && canAlight[position]) {
+        // The paper's local pruning and target pruning.
+        if (
+          time < round.alightTimes[stop]! &&
+          time < timeLimits[byStop[stop]!]! &&
+          canAlight[position]
+        ) {
           round.improveAlightTime(stop, time);
           round.recordRide(stop, routeIndex, trip, boardPosition, position);
         }
+        if (time >= timeLimits[byRoutePosition[routePosition]!]!)
+          trip = NO_TRIP;
       }
 
-      const tripLimit = getTripLimit(
-        route,
-        routeOffset + position,
-        previous,
-        round
-      );
-      if (previous.markedStops.has(stop) && canBoard[position]) {
-        const currentLimit = Math.min(trip, tripLimit);
+      const tripLimit = getTripLimit(routePosition, previous, round);
+      trip = Math.min(trip, tripLimit);
+      if (
+        position <= lastPosition &&
+        previous.markedStops.has(stop) &&
+        canBoard[position]
+      ) {
         const earliestTrip = findEarliestTrip(
           route,
+          departures,
           position,
           previous.boardTimes[stop]!,
-          currentLimit
+          trip
         );
-        if (earliestTrip < currentLimit) {
+        if (earliestTrip < trip) {
           trip = earliestTrip;
           boardPosition = position;
         }
       }
 
-      if (trip < tripLimit) round.riddenTrips[routeOffset + position] = trip;
+      if (trip < tripLimit) round.riddenTrips[routePosition] = trip;
       else if (position >= lastPosition) return;
       else trip = NO_TRIP;
     }

@@ -1,5 +1,9 @@
 import type { TripRun } from './Network.js';
 
+export const MAX_RIDE_COUNT = 5;
+/** A path ends less than this long after the query's time. */
+export const HORIZON_SECONDS = 24 * 60 * 60;
+
 /** The way between a stop and the origin (access) or the destination (egress). */
 export interface StopLink {
   stop: number;

@@ -90,7 +90,11 @@ export class TransitRouter {
       buildRoutes(pattern, listTripRuns(pattern, days, this.snapshot))
     );
     return arriveBy
-      ? indexNetwork(routes.map(mirrorRoute), this.mirroredTransfers)
-      : indexNetwork(routes, this.transfers);
+      ? indexNetwork(
+          routes.map(mirrorRoute),
+          this.mirroredTransfers,
+          this.transfers
+        )
+      : indexNetwork(routes, this.transfers, this.mirroredTransfers);
   }
 }

@@ -47,7 +47,16 @@ function createRoute(pattern: StopPattern, trips: TripRun[]): RaptorRoute {
       departures[index] = offsetSeconds + departureSeconds[position]!;
     }
   }
-  return { stops, canBoard, canAlight, trips, arrivals, departures };
+  const startTimes = new Int32Array(trips.map(getFirstDeparture));
+  return {
+    stops,
+    canBoard,
+    canAlight,
+    trips,
+    arrivals,
+    departures,
+    startTimes,
+  };
 }
 
 function hasSkippedStop({ update }: TripRun): boolean {

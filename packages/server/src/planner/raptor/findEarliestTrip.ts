@@ -13,23 +13,38 @@ export function hasEarlierTrip(
   );
 }
 
+/** Returns how many of the first `tripLimit` trips start before `time`. */
+function countStartedTrips(
+  startTimes: Int32Array,
+  time: number,
+  tripLimit: number
+): number {
+  if (tripLimit === 0 || startTimes[tripLimit - 1]! < time) return tripLimit;
+  let low = 0;
+  let high = tripLimit - 1;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (startTimes[middle]! < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /**
- * The paper's et(r, p): returns the first trip that leaves `position` at or
- * after `time`, or `tripLimit` if no trip before that one does.
+ * The paper's et(r, p). Returns the first trip that is at `position` at or after
+ * `time` by the route's `times`, or `tripLimit` if no trip before that one is.
  */
 export function findEarliestTrip(
-  { stops, departures }: RaptorRoute,
+  { stops, startTimes }: RaptorRoute,
+  times: Int32Array,
   position: number,
   time: number,
   tripLimit: number
 ): number {
-  let low = 0;
-  let high = tripLimit;
-  while (low < high) {
-    // The answer is usually at the limit or just below it, so those are probed first.
-    const probe = high > tripLimit - 2 ? high - 1 : (low + high) >> 1;
-    if (departures[probe * stops.length + position]! < time) low = probe + 1;
-    else high = probe;
-  }
-  return low;
+  // A binary search in `times` would miss the CPU cache at every step. A trip
+  // that has not started is certainly in time, and only a few are under way.
+  let trip = countStartedTrips(startTimes, time, tripLimit);
+  while (trip > 0 && times[(trip - 1) * stops.length + position]! >= time)
+    trip -= 1;
+  return trip;
 }

@@ -1,5 +1,5 @@
 // Builds the per-stop tables of a network.
-import { groupIndexes } from '../groupIndexes.js';
+import { calculateOffsets, groupIndexes } from '../groupIndexes.js';
 import type {
   Network,
   RaptorRoute,
@@ -8,12 +8,15 @@ import type {
   TransferTable,
 } from './Network.js';
 
-/** Lists only the calls that allow boarding, as no scan starts at another. */
-function indexCalls(routes: RaptorRoute[], stopCount: number): StopCalls {
+function indexCalls(
+  routes: RaptorRoute[],
+  stopCount: number,
+  permission: 'canBoard' | 'canAlight'
+): StopCalls {
   const calls = routes.flatMap((route, routeIndex) =>
     [...route.stops]
       .map((stop, position) => ({ stop, routeIndex, position }))
-      .filter(call => route.canBoard[call.position])
+      .filter(call => route[permission][call.position])
   );
   const { offsets, indexes } = groupIndexes(
     calls.map(call => call.stop),
@@ -24,6 +27,17 @@ function indexCalls(routes: RaptorRoute[], stopCount: number): StopCalls {
     routeIndexes: indexes.map(index => calls[index]!.routeIndex),
     positions: indexes.map(index => calls[index]!.position),
   };
+}
+
+function indexRoutePositions(routes: RaptorRoute[]) {
+  const routeOffsets = calculateOffsets(
+    routes.map(route => route.stops.length)
+  );
+  const tripCounts = new Int32Array(routeOffsets.at(-1)!);
+  routes.forEach(({ trips }, index) => {
+    tripCounts.fill(trips.length, routeOffsets[index], routeOffsets[index + 1]);
+  });
+  return { routeOffsets, tripCounts };
 }
 
 export function indexTransfers(
@@ -43,18 +57,17 @@ export function indexTransfers(
 
 export function indexNetwork(
   routes: RaptorRoute[],
-  transfers: TransferTable
+  transfers: TransferTable,
+  mirroredTransfers: TransferTable
 ): Network {
   const stopCount = transfers.offsets.length - 1;
-  const routeOffsets = new Int32Array(routes.length + 1);
-  routes.forEach(({ stops }, index) => {
-    routeOffsets[index + 1] = routeOffsets[index]! + stops.length;
-  });
   return {
     stopCount,
     routes,
-    routeOffsets,
-    calls: indexCalls(routes, stopCount),
+    ...indexRoutePositions(routes),
+    boardCalls: indexCalls(routes, stopCount, 'canBoard'),
+    alightCalls: indexCalls(routes, stopCount, 'canAlight'),
     transfers,
+    mirroredTransfers,
   };
 }

@@ -1,4 +1,4 @@
-import type { Network } from './Network.js';
+import type { Network, RaptorRoute } from './Network.js';
 import { findEarliestTrip } from './findEarliestTrip.js';
 import type { TransitQuery } from './TransitQuery.js';
 
@@ -9,33 +9,46 @@ interface Departure {
   originTime: number;
 }
 
+function listBoardTimes(
+  route: RaptorRoute,
+  position: number,
+  startTime: number,
+  endTime: number
+): number[] {
+  const { stops, trips, departures } = route;
+  const times = [];
+  const firstTrip = findEarliestTrip(
+    route,
+    departures,
+    position,
+    startTime,
+    trips.length
+  );
+  for (let trip = firstTrip; trip < trips.length; trip++) {
+    const time = departures[trip * stops.length + position]!;
+    if (time >= endTime) break;
+    times.push(time);
+  }
+  return times;
+}
+
 /** The paper's Ψ: the departures before the end of the window, latest first. */
 export function listDepartures(
-  { routes, calls }: Network,
-  query: TransitQuery
+  { routes, boardCalls }: Network,
+  { accessLinks, time, windowSeconds }: TransitQuery
 ): Departure[] {
+  if (windowSeconds === 0) return [];
+  const { offsets, routeIndexes, positions } = boardCalls;
   const departures: Departure[] = [];
-  for (const { stop, seconds, penaltySeconds } of query.accessLinks) {
-    const startTime = query.time + seconds;
-    const endTime = startTime + query.windowSeconds;
-
-    for (
-      let call = calls.offsets[stop]!;
-      call < calls.offsets[stop + 1]!;
-      call++
-    ) {
-      const route = routes[calls.routeIndexes[call]!]!;
-      const position = calls.positions[call]!;
-      const endTrip = findEarliestTrip(
-        route,
-        position,
-        endTime,
-        route.trips.length
+  for (const { stop, seconds, penaltySeconds } of accessLinks) {
+    for (let call = offsets[stop]!; call < offsets[stop + 1]!; call++) {
+      const boardTimes = listBoardTimes(
+        routes[routeIndexes[call]!]!,
+        positions[call]!,
+        time + seconds,
+        time + seconds + windowSeconds
       );
-      const startTrip = findEarliestTrip(route, position, startTime, endTrip);
-      for (let trip = startTrip; trip < endTrip; trip++) {
-        const boardTime =
-          route.departures[trip * route.stops.length + position]!;
+      for (const boardTime of boardTimes) {
         const originTime = boardTime - seconds - penaltySeconds;
         departures.push({ stop, boardTime, originTime });
       }

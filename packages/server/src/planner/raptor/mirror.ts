@@ -12,13 +12,18 @@ function mirrorTimes(times: Int32Array): Int32Array {
 }
 
 export function mirrorRoute(route: RaptorRoute): RaptorRoute {
+  const departures = mirrorTimes(route.arrivals);
+  const startTimes = route.trips.map(
+    (_run, trip) => departures[trip * route.stops.length]!
+  );
   return {
     stops: route.stops.toReversed(),
     canBoard: route.canAlight.toReversed(),
     canAlight: route.canBoard.toReversed(),
     trips: route.trips.toReversed(),
     arrivals: mirrorTimes(route.departures),
-    departures: mirrorTimes(route.arrivals),
+    departures,
+    startTimes: new Int32Array(startTimes),
   };
 }
 

@@ -45,6 +45,15 @@ export function getHeadPointIndex(graph: StreetGraph, arc: number): number {
     : graph.pointOffsets[edge]!;
 }
 
+export function isEdgeEnd(
+  { arcHeads }: StreetGraph,
+  edge: number,
+  node: number
+): boolean {
+  const arc = getForwardArc(edge);
+  return arcHeads[arc] === node || arcHeads[getOppositeArc(arc)] === node;
+}
+
 export function isEdgeOpen(
   graph: StreetGraph,
   mode: StreetMode,

@@ -106,7 +106,10 @@ export class StreetRouter {
       });
     }
     return nearbyTargets
-      .map(target => ({ target, ...this.readTravel(mode, source, target) }))
+      .map(target => {
+        const { seconds, metres } = this.readTravel(mode, source, target);
+        return { target, seconds, metres };
+      })
       .filter(reach => reach.seconds <= maxSeconds);
   }
 

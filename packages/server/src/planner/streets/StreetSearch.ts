@@ -8,6 +8,7 @@ import {
   getForwardArc,
   getHeadPointIndex,
   getOppositeArc,
+  isEdgeEnd,
   isForwardArc,
   type StreetGraph,
   type StreetMode,
@@ -26,7 +27,7 @@ interface SearchOptions {
 }
 
 /** A path's totals, and its last arc with the node at which that arc starts. */
-export interface PathEnd {
+interface PathEnd {
   seconds: number;
   metres: number;
   arc: number;
@@ -71,14 +72,16 @@ export class StreetSearch {
 
     const sourceArc = getForwardArc(source.edge);
     for (const arc of [sourceArc, getOppositeArc(sourceArc)]) {
-      this.relaxArc(NO_NODE, arc, 1 - getArcFraction(arc, source));
+      this.labelHead(
+        this.extendPath(NO_NODE, arc, 1 - getArcFraction(arc, source))
+      );
     }
-    let limitSeconds = maxSeconds;
+    let limitSeconds = this.getLimitSeconds();
     while (this.queue.length > 0 && this.queue.peekValue()! <= limitSeconds) {
-      this.expandNode(this.queue.pop()!);
-      if (goal) {
-        limitSeconds = Math.min(limitSeconds, this.getPathEnd(goal).seconds);
-      }
+      const node = this.queue.pop()!;
+      this.expandNode(node);
+      if (goal && isEdgeEnd(this.graph, goal.edge, node))
+        limitSeconds = this.getLimitSeconds();
     }
   }
 
@@ -103,6 +106,19 @@ export class StreetSearch {
     return arcs.reverse();
   }
 
+  private getLimitSeconds(): number {
+    const { maxSeconds, goal } = this.options;
+    return goal
+      ? Math.min(maxSeconds, this.getPathEnd(goal).seconds)
+      : maxSeconds;
+  }
+
+  private getArcSeconds(arc: number): number {
+    return this.arcSeconds[
+      this.options.isReversed ? getOppositeArc(arc) : arc
+    ]!;
+  }
+
   private getPathEndAlong(arc: number, target: Snap): PathEnd {
     const { source } = this.options;
     const fraction = getArcFraction(arc, target);
@@ -119,24 +135,27 @@ export class StreetSearch {
     let metres = node === NO_NODE ? 0 : this.metres[node]!;
     // An empty part of a closed arc costs nothing.
     if (fraction > 0) {
-      const travelledArc = this.options.isReversed ? getOppositeArc(arc) : arc;
-      seconds += fraction * this.arcSeconds[travelledArc]!;
+      seconds += fraction * this.getArcSeconds(arc);
       metres += fraction * this.graph.edgeMetres[getArcEdge(arc)]!;
     }
     return { seconds, metres, arc, node };
   }
 
   private expandNode(node: number): void {
-    const { nodeArcOffsets, nodeArcs } = this.graph;
+    const { nodeArcOffsets, nodeArcs, arcHeads } = this.graph;
+    const { seconds } = this;
     const endIndex = nodeArcOffsets[node + 1]!;
     for (let index = nodeArcOffsets[node]!; index < endIndex; index++) {
-      this.relaxArc(node, nodeArcs[index]!, 1);
+      const arc = nodeArcs[index]!;
+      if (seconds[node]! + this.getArcSeconds(arc) < seconds[arcHeads[arc]!]!) {
+        this.labelHead(this.extendPath(node, arc, 1));
+      }
     }
   }
 
-  private relaxArc(node: number, arc: number, fraction: number): void {
+  /** Labels and queues the node at which the path ends, unless it has a quicker one. */
+  private labelHead({ seconds, metres, arc, node }: PathEnd): void {
     const head = this.graph.arcHeads[arc]!;
-    const { seconds, metres } = this.extendPath(node, arc, fraction);
     if (seconds >= this.seconds[head]!) return;
 
     if (this.seconds[head] === Infinity) this.reachedNodes.push(head);

@@ -2,7 +2,7 @@ import {
   calculateLengthMetres,
   type PolylineColumns,
 } from '../geometry/polyline.js';
-import { groupIndexes } from '../groupIndexes.js';
+import { calculateOffsets, groupIndexes } from '../groupIndexes.js';
 import type { OsmData } from '../osm/osmData.js';
 import { closeIslands } from './closeIslands.js';
 import { nameSidewalks } from './nameSidewalks.js';
@@ -17,12 +17,8 @@ import { getWayKind, getWaySpeeds } from './wayRules.js';
 
 function buildPolylines(sections: WaySection[]): PolylineColumns {
   const points = sections.flatMap(section => section.nodes);
-  const pointOffsets = new Int32Array(sections.length + 1);
-  sections.forEach(({ nodes }, edge) => {
-    pointOffsets[edge + 1] = pointOffsets[edge]! + nodes.length;
-  });
   return {
-    pointOffsets,
+    pointOffsets: calculateOffsets(sections.map(({ nodes }) => nodes.length)),
     lats: Float64Array.from(points, point => point.lat),
     lons: Float64Array.from(points, point => point.lon),
   };
