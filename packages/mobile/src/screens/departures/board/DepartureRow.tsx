@@ -31,7 +31,7 @@ function Destination({ departure, texts }: PartProps) {
         {departure.direction}
       </Text>
       {texts.delay !== null && (
-        <Row gap="xs" style={styles.delay}>
+        <Row style={styles.delay}>
           <Text variant="caption" color="warning">
             {texts.delay}
           </Text>
@@ -121,6 +121,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     rowGap: spacing.xxs,
   },
-  time: { minWidth: 58, alignItems: 'flex-end' },
+  time: { minWidth: 62, alignItems: 'flex-end' },
   struckThrough: { textDecorationLine: 'line-through' },
 });

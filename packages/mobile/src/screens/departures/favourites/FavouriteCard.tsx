@@ -88,7 +88,7 @@ export function FavouriteCard({ favourite, position }: FavouriteCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
+  card: { paddingTop: 0, paddingBottom: spacing.xxs },
   header: { minHeight: 64, paddingVertical: spacing.m },
   titles: { flex: 1 },
   alert: { paddingBottom: spacing.m },
