@@ -27,7 +27,7 @@ export function createMap(
   const map = new MapLibreMap({
     container,
     style,
-    minZoom: 8,
+    minZoom: 3,
     maxZoom: 18,
     attributionControl: false,
     dragRotate: false,

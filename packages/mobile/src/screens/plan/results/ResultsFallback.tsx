@@ -1,9 +1,12 @@
 // Shown in place of journeys: loading, offline, a refusal, or none found.
 import { SignpostIcon } from 'phosphor-react-native/src/icons/Signpost';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
+  Card,
   EmptyState,
   QueryFallback,
+  Row,
   Skeleton,
   SkeletonGroup,
   TextButton,
@@ -11,12 +14,10 @@ import {
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { describeError } from '../../../i18n/describeError';
 import { hasErrorCode } from '../../../services/api';
-import { radius } from '../../../theme';
+import { spacing } from '../../../theme';
 import { TRAVEL_MODES } from '../travelModes';
 import type { useJourneys } from '../useJourneys';
 import type { EndpointField, TripForm } from '../useTripForm';
-
-const SKELETON_CARD_HEIGHT = 110;
 
 export interface ResultsFallbackProps {
   trip: TripForm;
@@ -109,12 +110,20 @@ function JourneySkeletons() {
   return (
     <SkeletonGroup>
       {[0, 1, 2].map(index => (
-        <Skeleton
-          key={index}
-          height={SKELETON_CARD_HEIGHT}
-          borderRadius={radius.card}
-        />
+        <Card key={index} style={styles.skeletonCard}>
+          <Row isSpread>
+            <Skeleton width="35%" height={18} />
+            <Skeleton width="16%" height={18} />
+          </Row>
+          <Skeleton width="48%" height={24} />
+          <Row isSpread>
+            <Skeleton width="30%" height={12} />
+            <Skeleton width="22%" height={12} />
+          </Row>
+        </Card>
       ))}
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({ skeletonCard: { gap: spacing.m } });
