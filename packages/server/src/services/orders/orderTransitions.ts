@@ -48,7 +48,7 @@ async function markFailed(
   return failedOrder;
 }
 
-const updateToPaid = prepareQuery<{ orderId: string; now: Date }>()(
+const markPaid = prepareQuery<{ orderId: string; now: Date }>()(
   (database, bindValue) =>
     database
       .updateTable('orders')
@@ -61,53 +61,44 @@ const updateToPaid = prepareQuery<{ orderId: string; now: Date }>()(
         nextCheckAt: null,
       })
       .where('id', '=', bindValue('orderId'))
-      .returningAll()
 );
 
-async function markPaid({ scope, order }: Transition): Promise<OrderRow> {
-  const values = { orderId: order.id, now: scope.now };
-  return getFirstRow(await updateToPaid(scope.transaction, values));
-}
-
 /** Captured money either buys the order or is refunded, in this one transaction. */
-async function applySuccess(
-  transition: Transition,
-  payment: GatewayPayment
-): Promise<OrderRow> {
+async function applySuccess(transition: Transition, payment: GatewayPayment) {
   const { scope, fulfilment, order } = transition;
-  if (order.chargedMinor > 0) return order;
+  if (order.chargedMinor > 0) return;
 
-  if (order.status === 'created' && hasOrderAmount(payment, order)) {
-    const result = await fulfilment.fulfilOrder(scope, order);
-    if (result === 'fulfilled') return markPaid(transition);
+  const isFulfilled =
+    order.status === 'created' &&
+    hasOrderAmount(payment, order) &&
+    (await fulfilment.fulfilOrder(scope, order)) === 'fulfilled';
+  if (isFulfilled) {
+    await markPaid(scope.transaction, { orderId: order.id, now: scope.now });
+  } else {
+    await markFailed(transition, 'not_fulfilled');
+    await refundFailedOrder(scope, order, payment.amountMinor);
+    await stopOrderChecks(scope, order.id);
   }
-  await markFailed(transition, 'not_fulfilled');
-  await refundFailedOrder(scope, order, payment.amountMinor);
-  return stopOrderChecks(scope, order.id);
 }
 
 async function applyFailure(
   transition: Transition,
-  failureReason: OrderFailureReason
-): Promise<OrderRow> {
-  const order = await markFailed(transition, failureReason);
-  return order.nextCheckAt
-    ? stopOrderChecks(transition.scope, order.id)
-    : order;
+  reason: OrderFailureReason
+) {
+  await markFailed(transition, reason);
+  await stopOrderChecks(transition.scope, transition.order.id);
 }
 
 async function applyChallenge(
   { scope, order }: Transition,
   challengeUrl: string
-): Promise<OrderRow> {
-  const hasChanged =
-    order.status === 'created' && order.challengeUrl !== challengeUrl;
-  return hasChanged
-    ? updateOrder(scope.transaction, order.id, { challengeUrl })
-    : order;
+) {
+  if (order.status === 'created' && order.challengeUrl !== challengeUrl) {
+    await updateOrder(scope.transaction, order.id, { challengeUrl });
+  }
 }
 
-function applyState(transition: Transition, payment: GatewayPayment) {
+async function applyState(transition: Transition, payment: GatewayPayment) {
   const { order, scope } = transition;
   switch (payment.status) {
     case 'succeeded':
@@ -120,7 +111,7 @@ function applyState(transition: Transition, payment: GatewayPayment) {
       return applyChallenge(transition, payment.challengeUrl);
     case 'processing':
       // The event may be older than a challenge that the rider is answering.
-      return order;
+      return;
   }
 }
 
@@ -135,25 +126,25 @@ export function stopOrderChecks(
   });
 }
 
-/** Applies what the gateway reports. Returns undefined if no order has the reference. */
+/** Applies what the gateway reports. A payment that no order has is ignored. */
 export function applyPayment(
   context: ServiceContext,
   fulfilment: OrderFulfilment,
   payment: GatewayPayment
-): Promise<OrderRow | undefined> {
+): Promise<void> {
   return runInScope(context, async scope => {
     const order = await lockOrderOfPayment(
       scope.transaction,
       payment.paymentRef
     );
-    if (!order) return undefined;
+    if (!order) return;
 
     if (!hasOrderAmount(payment, order)) {
       context.logger.error(
         `Order ${order.id} has amountMinor ${order.amountMinor} ${order.currency}; the gateway reports ${payment.amountMinor} ${payment.currency}`
       );
     }
-    return applyState({ scope, fulfilment, order }, payment);
+    await applyState({ scope, fulfilment, order }, payment);
   });
 }
 

@@ -6,7 +6,7 @@ import type {
 } from '../../integrations/payments/PaymentGateway.js';
 import type { Card } from '../cards/cards.js';
 import type { OrderFulfilment, PaymentContext } from './OrderFulfilment.js';
-import { getPaymentRef } from './orderQueries.js';
+import { getOrderById, getPaymentRef } from './orderQueries.js';
 import { applyPayment, failOpenOrder } from './orderTransitions.js';
 
 export function buildPaymentRequest(
@@ -44,5 +44,6 @@ export async function submitRiderPayment(
   }
 
   if (payment.status === 'processing') return order;
-  return (await applyPayment(context, fulfilment, payment)) ?? order;
+  await applyPayment(context, fulfilment, payment);
+  return getOrderById(context.database, order.id);
 }
