@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import {
   getButton,
   getCardForm,
@@ -111,4 +112,19 @@ test('price change', async ({ page, phone, createRider, t, captureScreen }) => {
   await getPayButton(page, t).click();
   await page.getByText(t('errors.price_changed.title')).waitFor();
   await captureScreen('payment-price-changed');
+});
+
+test('catalogue states', async ({ page, phone, t, captureScreen }) => {
+  const responses = {
+    loading: () => undefined,
+    error: (route: Route) => route.abort(),
+    empty: (route: Route) => route.fulfill({ json: { items: [] } }),
+  };
+
+  for (const [state, handleRoute] of Object.entries(responses)) {
+    await page.route('**/api/products', handleRoute);
+    await phone.launchApp({ link: TICKETS_LINK });
+    await getButton(page, t('tickets.buy')).click();
+    await captureScreen(`purchase-${state}`);
+  }
 });

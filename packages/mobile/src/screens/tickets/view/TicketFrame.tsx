@@ -37,7 +37,7 @@ export function TicketFrame({
     <View style={styles.ticket}>
       <View style={styles.band}>{band}</View>
       <View style={styles.body}>
-        <View accessible>
+        <View accessible style={styles.product}>
           <Text variant="title" align="center">
             {getLocalizedText(item.productName)}
           </Text>
@@ -124,6 +124,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingTop: spacing.l,
     paddingHorizontal: spacing.l,
   },
+  product: { marginBottom: spacing.xs },
   code: { letterSpacing: 2 },
   stub: {
     gap: spacing.s,
