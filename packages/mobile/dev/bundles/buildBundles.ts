@@ -32,6 +32,8 @@ function buildBundle(platform: Platform, outputDirectory: string): string {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    // Metro's cache does not notice a change to babel.config.js.
+    '--reset-cache',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--assets-dest=${outputDirectory}`,

@@ -32,7 +32,7 @@ export const parking = {
     title: 'Duration',
     until: 'until {{time}}',
     paidHoursEnd: 'Parking is free from {{time}}.',
-    perMinute: 'Billed by the minute: stop early and get the rest back.',
+    perMinute: 'Billed by the minute: stop early for a refund.',
   },
   free: {
     title: 'Free now',
@@ -48,7 +48,7 @@ export const parking = {
     needsConnection: 'Paying for parking needs a connection.',
     orderLine: 'Parking, {{duration}}',
     fineWarning: 'Check both: a wrong one can mean a fine.',
-    endNote: 'Starts now and ends at about {{time}}.',
+    endNote: 'Starts now and runs until {{time}}.',
   },
   pending: {
     title: 'Waiting for your payment',

@@ -35,8 +35,7 @@ export const parking: RomanianTexts<typeof en.parking> = {
     title: 'Durată',
     until: 'până la {{time}}',
     paidHoursEnd: 'De la {{time}} parcarea e gratuită.',
-    perMinute:
-      'Taxare la minut: oprești mai devreme și primești restul înapoi.',
+    perMinute: 'Taxare la minut: dacă oprești, primești restul.',
   },
   free: {
     title: 'Gratuit acum',
@@ -52,7 +51,7 @@ export const parking: RomanianTexts<typeof en.parking> = {
     needsConnection: 'Ai nevoie de internet ca să plătești parcarea.',
     orderLine: 'Parcare, {{duration}}',
     fineWarning: 'Verifică-le: dacă sunt greșite, riști amendă.',
-    endNote: 'Începe acum și expiră în jurul orei {{time}}.',
+    endNote: 'Începe acum și ține până la {{time}}.',
   },
   pending: {
     title: 'Așteptăm confirmarea plății',
@@ -74,7 +73,7 @@ export const parking: RomanianTexts<typeof en.parking> = {
       per_minute: 'Taxare la minut · maximum {{maximum}}',
     },
     paid: '{{amount}} plătiți',
-    refundNow: 'Dacă oprești acum, primești {{amount}}',
+    refundNow: '{{amount}} înapoi dacă oprești',
     viewReceipts_one: 'Vezi chitanța',
     viewReceipts_few: 'Vezi cele {{count}} chitanțe',
     viewReceipts_other: 'Vezi cele {{count}} de chitanțe',

@@ -1,6 +1,6 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, Section, Text } from '../../../components';
+import { EmptyState, Section, Text } from '../../../components';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ParkingZone } from '../../../services/generated';
@@ -54,12 +54,11 @@ export function DurationField({ zone, minutes, onChange }: DurationFieldProps) {
         onChange={onChange}
       />
       {durationLimit.reason === 'paid_hours' && nextChangeAt !== null && (
-        <Banner
-          tone="success"
-          message={t('parking.duration.paidHoursEnd', {
+        <Text variant="caption" color="success">
+          {t('parking.duration.paidHoursEnd', {
             time: formatTime(nextChangeAt),
           })}
-        />
+        </Text>
       )}
       {zone.billingMode === 'per_minute' && (
         <Text variant="caption" color="textSecondary">

@@ -16,7 +16,16 @@ export function FormAction({ form }: { form: ParkingFormState }) {
   const price = useFormatters().formatMoney(form.quote.amountMinor);
   const { zone, vehicle, submitForm } = form;
 
-  if (zone?.isFreeNow) {
+  if (!zone) {
+    return (
+      <Button
+        label={t('parking.zone.choose')}
+        isDisabled={!isOnline}
+        onPress={() => form.setIsSearchingZone(true)}
+      />
+    );
+  }
+  if (zone.isFreeNow) {
     return (
       <Button
         isDisabled
@@ -26,11 +35,12 @@ export function FormAction({ form }: { form: ParkingFormState }) {
     );
   }
   if (!isSignedIn) {
-    const label = zone
-      ? t('parking.form.signIn', { price })
-      : t('common.signIn');
     return (
-      <Button label={label} isDisabled={!isOnline} onPress={form.openSignIn} />
+      <Button
+        label={t('parking.form.signIn', { price })}
+        isDisabled={!isOnline}
+        onPress={form.openSignIn}
+      />
     );
   }
   if (!vehicle) {
@@ -44,12 +54,10 @@ export function FormAction({ form }: { form: ParkingFormState }) {
   }
   return (
     <>
-      {zone && !isLargeText && <SelectedCardRow payment={form.payment} />}
+      {!isLargeText && <SelectedCardRow payment={form.payment} />}
       <Button
-        label={
-          zone ? t('parking.form.continue', { price }) : t('common.continue')
-        }
-        isDisabled={!zone || !isOnline}
+        label={t('parking.form.continue', { price })}
+        isDisabled={!isOnline}
         onPress={submitForm}
       />
     </>

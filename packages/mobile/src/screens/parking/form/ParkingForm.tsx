@@ -22,7 +22,7 @@ import { ZoneField } from './ZoneField';
 
 const SKELETON_SECTIONS = [
   { name: 'vehicle', height: 60 },
-  { name: 'zone', height: 190 },
+  { name: 'zone', height: 170 },
   { name: 'duration', height: 134 },
 ] as const;
 
@@ -81,6 +81,8 @@ export function ParkingForm({ Layout, ...headerProps }: ParkingFormProps) {
       <ZoneField
         query={form.zoneQuery}
         location={form.location}
+        isSearching={form.isSearchingZone}
+        onSearchingChange={form.setIsSearchingZone}
         onChange={zoneCode => setValue('zoneCode', zoneCode)}
       />
       {zone && (

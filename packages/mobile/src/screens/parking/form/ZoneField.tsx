@@ -1,5 +1,4 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -21,13 +20,17 @@ import { ZONE_MAP_HEIGHT, ZoneMap } from './ZoneMap';
 import { ZoneRow } from './ZoneRow';
 import { ZoneSearch } from './ZoneSearch';
 
-interface ZoneFieldProps {
+interface ZoneCardProps {
   query: ZoneQuery;
   location: LocationState;
-  onChange: (zoneCode: string | null) => void;
+  onPress: () => void;
 }
 
-type ZoneCardProps = Omit<ZoneFieldProps, 'onChange'> & { onPress: () => void };
+interface ZoneFieldProps extends Omit<ZoneCardProps, 'onPress'> {
+  isSearching: boolean;
+  onSearchingChange: (isSearching: boolean) => void;
+  onChange: (zoneCode: string | null) => void;
+}
 
 /** The code can be typed in every state, so a slow fix never holds up the rider. */
 function ZoneCard({ query, location, onPress }: ZoneCardProps) {
@@ -88,12 +91,17 @@ function ZoneNotice({ query }: { query: ZoneQuery }) {
   return <LocationPrompt message={t('parking.zone.locationMessage')} />;
 }
 
-export function ZoneField({ query, location, onChange }: ZoneFieldProps) {
+export function ZoneField({
+  query,
+  location,
+  isSearching,
+  onSearchingChange,
+  onChange,
+}: ZoneFieldProps) {
   const { t } = useTranslation();
-  const [isSearching, setIsSearching] = useState(false);
 
   function selectZone(zoneCode: string | null) {
-    setIsSearching(false);
+    onSearchingChange(false);
     onChange(zoneCode);
   }
 
@@ -102,14 +110,14 @@ export function ZoneField({ query, location, onChange }: ZoneFieldProps) {
       <ZoneCard
         query={query}
         location={location}
-        onPress={() => setIsSearching(true)}
+        onPress={() => onSearchingChange(true)}
       />
       <ZoneNotice query={query} />
       <Sheet
         isFullHeight
         isOpen={isSearching}
         title={t('parking.zone.choose')}
-        onClose={() => setIsSearching(false)}
+        onClose={() => onSearchingChange(false)}
       >
         <ZoneSearch
           hasPosition={location.position !== null}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { z } from 'zod';
 import { useForm } from '../../../hooks/useForm';
 import { useLocation } from '../../../hooks/useLocation';
@@ -25,6 +26,7 @@ export function useParkingForm() {
   const navigation = useNavigation();
   const { stores } = useServices();
   const location = useLocation();
+  const [isSearchingZone, setIsSearchingZone] = useState(false);
   const { values, setValue, submitForm } = useForm({
     initialValues: INITIAL_VALUES,
     schema: formSchema,
@@ -60,6 +62,8 @@ export function useParkingForm() {
     durationMinutes,
     payment,
     quote,
+    isSearchingZone,
+    setIsSearchingZone,
     setValue,
     addVehicle,
     submitForm,
