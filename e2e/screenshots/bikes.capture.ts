@@ -4,6 +4,7 @@ import {
   getStationLaunchOptions,
   startRide,
 } from '../support/bikes';
+import { getButton } from '../support/tickets';
 import { expect, test } from './fixtures';
 
 const STATIONS_URL = '**/api/bikes/stations';
@@ -76,6 +77,28 @@ test('stations without data', async ({ page, phone, t, captureScreen }) => {
   await phone.restartApp('drumo://bikes');
   await expect(page.getByText(t('bikes.stations.nearest'))).toBeVisible();
   await captureScreen('stations-loading');
+});
+
+test('guest without a card', async ({
+  page,
+  phone,
+  createRider,
+  t,
+  captureScreen,
+}) => {
+  const { email, password } = await createRider();
+  await phone.launchApp(getStationLaunchOptions(await findStation()));
+
+  await getButton(page, t('bikes.unlock.action')).click();
+  await page.getByRole('textbox', { name: t('auth.email') }).fill(email);
+  await page.getByLabel(t('auth.password'), { exact: true }).fill(password);
+  await getButton(page, t('common.signIn')).click();
+  const sheet = page.getByRole('dialog', { name: t('wallet.cards.add') });
+  await expect(sheet.locator('iframe')).toBeVisible();
+  await captureScreen('add-card');
+
+  await sheet.getByRole('button', { name: t('common.close') }).click();
+  await captureScreen('station-after-sign-in');
 });
 
 test('scanner', async ({ page, phone, createRider, t, captureScreen }) => {

@@ -23,7 +23,9 @@ test('failed unlocks', async ({
   await captureScreen('unlocking');
   await expect(sheet).toBeVisible({ timeout: 30_000 });
   await captureScreen('unlock-timeout');
-  await expect(sheet).toContainText(t('bikes.failure.unlocked.message'));
+  await expect(sheet).toContainText(t('bikes.failure.unlocked.message'), {
+    timeout: 30_000,
+  });
   await captureScreen('unlock-late');
 
   await rider.api.post('/dev/bikes/dock', {

@@ -9,7 +9,7 @@ import { registerOperatorRoutes } from './operatorRoutes.js';
 import { createSimulator } from './simulator.js';
 import { layOutStations } from './stationLayout.js';
 
-const LATE_CONFIRMATION_DELAY_MS = 25 * SECOND_MS;
+const LATE_CONFIRMATION_DELAY_MS = 30 * SECOND_MS;
 
 export function createBikesModule(): DevModule {
   const simulator = createSimulator(systemClock, bikeId => {

@@ -71,7 +71,7 @@ export const bikes: RomanianTexts<typeof en.bikes> = {
     },
   },
   unlocking: {
-    badge: 'Se deblochează',
+    badge: 'Deblocare',
     title: 'Deblocăm bicicleta…',
     message:
       'Scoate-o din suport când auzi un clic. Poate dura până la 20 de secunde.',
@@ -81,7 +81,7 @@ export const bikes: RomanianTexts<typeof en.bikes> = {
     title: 'Deblocare nereușită',
     cancelledTitle: 'Cursă anulată',
     noCharge: 'Nu plătești nimic',
-    noChargeMessage: 'Nu am retras nicio sumă de pe card.',
+    noChargeMessage: 'Nu ți-am luat bani de pe card.',
     tryAgain: 'Încearcă altă bicicletă',
     timeout: {
       title: 'Bicicleta {{bikeId}} nu a răspuns',

@@ -1,5 +1,6 @@
 // The sheet over the map: the list of stations, or the selected one.
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MapSheet } from '../../../components/map/MapSheet';
@@ -26,6 +27,18 @@ interface StationSheetProps {
   onHeightChange: (height: number) => void;
 }
 
+/** Goes back to the default height for a new selection, and when the rider returns. */
+function useSnapIndex(stationId = '') {
+  const resetKey = `${stationId}:${useIsFocused()}`;
+  const [index, setIndex] = useState(DEFAULT_INDEX);
+  const [appliedKey, setAppliedKey] = useState(resetKey);
+  if (appliedKey !== resetKey) {
+    setAppliedKey(resetKey);
+    setIndex(DEFAULT_INDEX);
+  }
+  return [index, setIndex] as const;
+}
+
 export function StationSheet({
   query,
   selectedStation,
@@ -34,11 +47,8 @@ export function StationSheet({
   ...sheetProps
 }: StationSheetProps) {
   const windowHeight = useWindowDimensions().height;
-  const stationId = selectedStation?.stationId;
   const [detailHeight, setDetailHeight] = useState(INITIAL_DETAIL_HEIGHT);
-  const [snap, setSnap] = useState({ stationId, index: DEFAULT_INDEX });
-  if (snap.stationId !== stationId)
-    setSnap({ stationId, index: DEFAULT_INDEX });
+  const [snapIndex, setSnapIndex] = useSnapIndex(selectedStation?.stationId);
 
   const isListEmpty = !query.isLoading && !query.data?.items.length;
   const listHeight = isListEmpty
@@ -52,8 +62,8 @@ export function StationSheet({
     <MapSheet
       {...sheetProps}
       snapHeights={[COLLAPSED_HEIGHT, ...openHeights]}
-      index={snap.index}
-      onIndexChange={index => setSnap({ stationId, index })}
+      index={snapIndex}
+      onIndexChange={setSnapIndex}
     >
       {selectedStation && query.data ? (
         <BottomSheetScrollView>

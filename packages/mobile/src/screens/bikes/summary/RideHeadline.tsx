@@ -78,6 +78,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.successSoft,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.m },
-  figure: { flexGrow: 1, minWidth: '47%', paddingVertical: spacing.m },
+  figure: { flexGrow: 1, minWidth: '38%', paddingVertical: spacing.m },
   value: { fontSize: 24, lineHeight: 32 },
 }));

@@ -15,11 +15,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useServices } from '../../../hooks/useServices';
 import { listBikeRides } from '../../../services/bikes';
 import type { BikeRide } from '../../../services/generated';
-import {
-  countStartedMinutes,
-  getRideDurationMs,
-  isRideOpen,
-} from '../ride/rideRules';
+import { isRideOpen } from '../ride/rideRules';
 import { BIKE_RIDES_QUERY_KEY } from '../ride/useCurrentRides';
 import { joinDetails } from '../stations/describeStation';
 import { describeFailure } from '../unlock/describeFailure';
@@ -72,7 +68,7 @@ export function RideHistoryScreen() {
 function EndedRideRow({ ride }: { ride: BikeRide }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime, formatDuration, formatMoney } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
   const isUnpaid = ride.paymentStatus === 'unpaid';
 
   return (
@@ -85,11 +81,9 @@ function EndedRideRow({ ride }: { ride: BikeRide }) {
         .join(' – ')}
       subtitle={joinDetails([
         formatDateTime(ride.requestedAt),
-        isUnpaid
-          ? t('bikes.paymentStatus.unpaid')
-          : formatDuration(countStartedMinutes(getRideDurationMs(ride))),
+        formatMoney(ride.costMinor ?? 0),
+        isUnpaid && t('bikes.paymentStatus.unpaid'),
       ])}
-      value={formatMoney(ride.costMinor ?? 0)}
       onPress={() => navigation.navigate('RideSummary', { rideId: ride.id })}
     />
   );
