@@ -22,7 +22,7 @@ export const parking: RomanianTexts<typeof en.parking> = {
     codeHint: 'Codul e pe indicatorul parcării.',
     outside:
       'Nu pari să fii într-o zonă cu plată. Dacă vezi un indicator, codul e pe el.',
-    searchPlaceholder: 'Codul sau numele zonei',
+    searchPlaceholder: 'Cod sau nume',
     useLocation: 'Folosește locația mea',
     locationMessage: 'Cu locația ta, Drumo găsește singur zona.',
     checkSign: 'Verifică indicatorul',
@@ -50,7 +50,7 @@ export const parking: RomanianTexts<typeof en.parking> = {
     offline: 'Ești offline. Ai nevoie de internet ca să plătești parcarea.',
     needsConnection: 'Ai nevoie de internet ca să plătești parcarea.',
     orderLine: 'Parcare, {{duration}}',
-    fineWarning: 'Verifică-le: dacă sunt greșite, riști amendă.',
+    fineWarning: 'Verifică-le, ca să nu iei amendă.',
     endNote: 'Începe acum și ține până la {{time}}.',
   },
   pending: {

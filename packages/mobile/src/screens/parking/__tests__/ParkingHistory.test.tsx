@@ -40,7 +40,7 @@ it('has an empty state', async () => {
 it('opens the only receipt of a session', async () => {
   await renderHistory(ENDED_SESSION);
 
-  await pressButton(/11 Jan, 09:28–10:13/);
+  await pressButton(/09:28–10:13/);
 
   expect(await countReceiptRequests(ENDED_SESSION.orderIds[0])).toBe(1);
 });

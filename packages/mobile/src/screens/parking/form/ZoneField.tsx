@@ -107,12 +107,12 @@ export function ZoneField({
 
   return (
     <Section title={t('parking.zone.title')}>
+      <ZoneNotice query={query} />
       <ZoneCard
         query={query}
         location={location}
         onPress={() => onSearchingChange(true)}
       />
-      <ZoneNotice query={query} />
       <Sheet
         isFullHeight
         isOpen={isSearching}

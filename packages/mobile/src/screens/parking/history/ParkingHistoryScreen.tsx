@@ -25,13 +25,13 @@ function usePastSessions() {
 }
 
 function PastSessionRow({ session }: { session: ParkingSession }) {
-  const { formatDateTime, formatMoney, formatTime } = useFormatters();
+  const { formatMoney, formatTime } = useFormatters();
   return (
     <ReceiptsRow
       payments={session.payments}
       leading={<ZoneTile code={session.zoneCode} />}
       title={formatPlate(session.plate)}
-      subtitle={`${formatDateTime(session.startAt)}–${formatTime(session.endAt)}`}
+      subtitle={`${formatTime(session.startAt)}–${formatTime(session.endAt)}`}
       value={formatMoney(session.amountMinor)}
     />
   );
@@ -41,7 +41,7 @@ export function ParkingHistoryScreen({
   navigation,
 }: StackScreenProps<'ParkingHistory'>) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatLongDate } = useFormatters();
   const query = usePastSessions();
 
   const emptyState = (
@@ -61,7 +61,7 @@ export function ParkingHistoryScreen({
       <PagedList
         query={query}
         items={query.data?.pages.flatMap(page => page.items) ?? []}
-        getSectionTitle={session => formatDate(session.startAt, 'LLLL yyyy')}
+        getSectionTitle={session => formatLongDate(session.startAt)}
         renderRow={session => <PastSessionRow session={session} />}
         emptyState={query.data ? emptyState : <QueryFallback query={query} />}
       />
