@@ -18,8 +18,7 @@ import { spacing } from '../../theme';
 interface IdentityProps {
   name?: string;
   title: string;
-  subtitle: string;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function ProfileCard({ user }: { user: User }) {
@@ -29,7 +28,15 @@ export function ProfileCard({ user }: { user: User }) {
   return (
     <Card onPress={() => navigation.navigate('Profile')}>
       <Row gap="m">
-        <Identity name={user.name} title={user.name} subtitle={user.email}>
+        <Identity name={user.name} title={user.name}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
+            {user.email}
+          </Text>
           {!user.isEmailConfirmed && (
             <View style={styles.badge}>
               <Badge tone="warning" label={t('account.email.unconfirmed')} />
@@ -49,10 +56,11 @@ export function GuestCard() {
   return (
     <Card style={styles.guestCard}>
       <Row gap="m">
-        <Identity
-          title={t('account.guest.title')}
-          subtitle={t('account.guest.message')}
-        />
+        <Identity title={t('account.guest.title')}>
+          <Text variant="caption" color="textSecondary">
+            {t('account.guest.message')}
+          </Text>
+        </Identity>
       </Row>
       <Button
         label={t('common.signIn')}
@@ -62,7 +70,7 @@ export function GuestCard() {
   );
 }
 
-function Identity({ name, title, subtitle, children }: IdentityProps) {
+function Identity({ name, title, children }: IdentityProps) {
   const isLargeText = useIsLargeText();
   return (
     <>
@@ -71,9 +79,6 @@ function Identity({ name, title, subtitle, children }: IdentityProps) {
       )}
       <View style={styles.texts}>
         <Text variant="title">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {subtitle}
-        </Text>
         {children}
       </View>
     </>

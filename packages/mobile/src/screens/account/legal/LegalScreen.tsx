@@ -39,7 +39,7 @@ interface ClauseProps {
 function Clause({ heading, body }: ClauseProps) {
   return (
     <View style={styles.clause}>
-      <Text role="heading" variant="heading">
+      <Text role="heading" weight="semibold">
         {heading}
       </Text>
       <Text color="textSecondary">{body}</Text>

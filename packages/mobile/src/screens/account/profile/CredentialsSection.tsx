@@ -3,13 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  IconTile,
-  ListCard,
-  ListRow,
-  Section,
-} from '../../../components';
+import { Banner, ListCard, ListRow, Section } from '../../../components';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import type { User } from '../../../services/generated';
@@ -23,20 +17,20 @@ export function CredentialsSection({ user }: { user: User }) {
 
   return (
     <Section title={t('account.sections.credentials')}>
+      {needsConfirmation && <ConfirmationBanner user={user} />}
       <ListCard>
         <ListRow
-          leading={<IconTile icon={EnvelopeSimpleIcon} />}
+          icon={EnvelopeSimpleIcon}
           title={t('auth.email')}
           subtitle={user.email}
           onPress={() => navigation.navigate('ChangeEmail')}
         />
         <ListRow
-          leading={<IconTile icon={KeyIcon} />}
+          icon={KeyIcon}
           title={t(`account.password.${user.hasPassword ? 'change' : 'set'}`)}
           onPress={() => navigation.navigate('Password')}
         />
       </ListCard>
-      {needsConfirmation && <ConfirmationBanner user={user} />}
     </Section>
   );
 }

@@ -8,38 +8,33 @@ import {
   type ColorName,
 } from '../../theme';
 
-interface ProgressBarProps {
-  /** From 0 to 1. */
-  fraction: number;
-  color?: ColorName;
-}
-
 interface TimeLeftBarProps {
   startsAt: Instant;
   endsAt: Instant;
   color?: ColorName;
 }
 
-/** Decorative: show the same value as text beside it. */
-export function ProgressBar({ fraction, color = 'success' }: ProgressBarProps) {
+/** Empties from `startsAt` to `endsAt`. Decorative: show the time as text too. */
+export function TimeLeftBar({
+  startsAt,
+  endsAt,
+  color = 'success',
+}: TimeLeftBarProps) {
   const styles = useStyles();
   const backgroundColor = useTheme().colors[color];
-  const percentage = Math.min(1, Math.max(0, fraction)) * 100;
+  const endMs = getEpochMs(endsAt);
+  const durationMs = Math.max(1, endMs - getEpochMs(startsAt));
+  const fraction = useClockValue(nowMs =>
+    Math.min(1, Math.max(0, (endMs - nowMs) / durationMs))
+  );
+
   return (
     <View aria-hidden style={styles.track}>
       <View
-        style={[styles.fill, { width: `${percentage}%`, backgroundColor }]}
+        style={[styles.fill, { width: `${fraction * 100}%`, backgroundColor }]}
       />
     </View>
   );
-}
-
-/** Empties from `startsAt` to `endsAt`. */
-export function TimeLeftBar({ startsAt, endsAt, color }: TimeLeftBarProps) {
-  const endMs = getEpochMs(endsAt);
-  const durationMs = Math.max(1, endMs - getEpochMs(startsAt));
-  const fraction = useClockValue(nowMs => (endMs - nowMs) / durationMs);
-  return <ProgressBar fraction={fraction} color={color} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
