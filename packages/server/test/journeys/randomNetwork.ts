@@ -16,7 +16,7 @@ import { createSnapshot, type TestUpdate } from './testCity.js';
 const STOP_COUNT = 24;
 /** The clocks go forward on the middle date. */
 const DATES = ['2027-03-27', '2027-03-28', '2027-03-29'] as const;
-/** Queries start in the first two hours, where yesterday's trips mix with today's. */
+/** Trips start from 00:00 or from 23:00, so that yesterday's mix with today's. */
 const START_MINUTES = [0, 23 * 60];
 
 /** Returns an integer in [0, limit). */

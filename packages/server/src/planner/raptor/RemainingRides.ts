@@ -4,7 +4,7 @@
 import type { Network } from './Network.js';
 import type { StopLink } from './TransitQuery.js';
 
-/** Counting further back costs more than it prunes. What lies beyond gets the next count. */
+/** Counting further back costs more than it prunes. What lies beyond gets this count. */
 const SEARCH_DEPTH = 3;
 
 export class RemainingRides {
@@ -35,8 +35,9 @@ export class RemainingRides {
     queuedStops.length = 0;
     for (const { stop } of egressLinks) this.visitStop(stop, 0);
 
-    for (const stop of queuedStops)
+    for (const stop of queuedStops) {
       this.visitRoutesTo(stop, this.byStop[stop]!);
+    }
   }
 
   private visitStop(stop: number, rideCount: number): void {

@@ -2,7 +2,7 @@
 // travel along each of them once.
 import { findEarliestTrip, hasEarlierTrip } from './findEarliestTrip.js';
 import { IndexSet } from './IndexSet.js';
-import type { Network, RaptorRoute } from './Network.js';
+import type { Network } from './Network.js';
 import type { RemainingRides } from './RemainingRides.js';
 import { UNREACHED, type Round } from './Round.js';
 import { MAX_RIDE_COUNT } from './TransitQuery.js';
@@ -118,7 +118,7 @@ export class RouteScanner {
 
       if (trip !== NO_TRIP) {
         const time = arrivals[trip * stops.length + position]!;
-        // The paper's local pruning and target pruning.
+        // Alight, unless the paper's local or target pruning rules it out.
         if (
           time < round.alightTimes[stop]! &&
           time < timeLimits[byStop[stop]!]! &&
@@ -127,10 +127,11 @@ export class RouteScanner {
           round.improveAlightTime(stop, time);
           round.recordRide(stop, routeIndex, trip, boardPosition, position);
         }
-        if (time >= timeLimits[byRoutePosition[routePosition]!]!)
-          trip = NO_TRIP;
+        const onwardLimit = timeLimits[byRoutePosition[routePosition]!]!;
+        if (time >= onwardLimit) trip = NO_TRIP;
       }
 
+      // Board an earlier trip than the current one and than any ridden before.
       const tripLimit = getTripLimit(routePosition, previous, round);
       trip = Math.min(trip, tripLimit);
       if (
@@ -151,6 +152,7 @@ export class RouteScanner {
         }
       }
 
+      // Ride on only if the trip is new here.
       if (trip < tripLimit) round.riddenTrips[routePosition] = trip;
       else if (position >= lastPosition) return;
       else trip = NO_TRIP;
