@@ -20,16 +20,17 @@ async function renderMapFiles({ osmPath }: DevCity) {
 }
 
 export function createMapModule(city: DevCity): DevModule {
-  let mapFiles: ReturnType<typeof renderMapFiles> | undefined;
+  let mapFiles: Record<'ground' | 'buildings', Buffer>;
 
   return {
+    async seedData() {
+      mapFiles = await renderMapFiles(city);
+    },
     registerRoutes(api) {
       for (const name of ['ground', 'buildings'] as const) {
-        api.get(`/map/${name}.geojson`, async (_request, reply) => {
-          mapFiles ??= renderMapFiles(city);
-          const content = (await mapFiles)[name];
-          return reply.type('application/geo+json').send(content);
-        });
+        api.get(`/map/${name}.geojson`, (_request, reply) =>
+          reply.type('application/geo+json').send(mapFiles[name])
+        );
       }
     },
   };

@@ -20,7 +20,7 @@ import { Touchable } from '../controls/Touchable';
 import { SheetBackground, SheetHandle } from '../overlays/SheetPanel';
 
 /** Above this fraction of the screen, too little map is left to fit a camera into. */
-const MAX_PADDING_FRACTION = 0.7;
+const MAX_PADDING_FRACTION = 0.72;
 
 interface MapSheetProps {
   /** Ascending heights in points. Those that do not fit become the full height. */
@@ -35,6 +35,14 @@ interface MapSheetProps {
   /** Reports the bottom padding for the map. */
   onHeightChange?: (height: number) => void;
   children: ReactNode;
+}
+
+/** A sheet that hides most of the map leaves the camera as a lower snap point had it. */
+function getMapPadding(reachedHeights: number[], frameHeight: number): number {
+  const maxPadding = Math.round(frameHeight * MAX_PADDING_FRACTION);
+  return (
+    reachedHeights.filter(height => height <= maxPadding).at(-1) ?? maxPadding
+  );
 }
 
 export function MapSheet({ snapHeights, index, ...props }: MapSheetProps) {
@@ -52,9 +60,9 @@ export function MapSheet({ snapHeights, index, ...props }: MapSheetProps) {
   ];
   const lastIndex = snapPoints.length - 1;
   const isExpanded = settledIndex >= lastIndex;
-  const mapPadding = Math.min(
-    snapPoints[Math.min(settledIndex, lastIndex)] ?? 0,
-    Math.round(frameHeight * MAX_PADDING_FRACTION)
+  const mapPadding = getMapPadding(
+    snapPoints.slice(0, settledIndex + 1),
+    frameHeight
   );
 
   const reportHeight = useEffectEvent(() => props.onHeightChange?.(mapPadding));

@@ -28,7 +28,7 @@ export const plan: RomanianTexts<typeof en.plan> = {
   },
   search: {
     placeholder: 'Loc, adresă sau stație',
-    addAddress: 'Adaugă adresa',
+    addAddress: 'Adaugă',
     removeAddress: 'Șterge această adresă',
     recent: 'Recente',
     clearRecent: 'Șterge căutările recente',
@@ -94,7 +94,7 @@ export const plan: RomanianTexts<typeof en.plan> = {
       'Orele autobuzelor s-au schimbat și traseul s-ar putea să nu mai fie posibil.',
     seeOthers: 'Vezi alte trasee',
     walk: 'Pe jos {{duration}} · {{distance}}',
-    bike: 'Cu bicicleta {{duration}} · {{distance}}',
+    bike: 'Pedalezi {{duration}} · {{distance}}',
     estimated:
       'Estimare în linie dreaptă. Nu avem harta străzilor pentru această porțiune.',
     wait: 'Ajungi la {{time}} · aștepți {{duration}}',

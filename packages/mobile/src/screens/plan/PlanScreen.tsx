@@ -43,6 +43,8 @@ export function PlanScreen({ navigation }: TabScreenProps<'Plan'>) {
   const selectedJourney =
     query.data?.find(({ id }) => id === selectedJourneyId) ?? query.data?.[0];
 
+  const hasNoResults = hasEndpoints && !selectedJourney && !query.isPending;
+
   const removePin = () => setPin(null);
   const editTime = () => setIsTimeSheetOpen(true);
   const editField = (field: EndpointField) => setSearchTarget({ field });
@@ -111,7 +113,7 @@ export function PlanScreen({ navigation }: TabScreenProps<'Plan'>) {
         )}
       </MapTopBar>
       <ContentSheet
-        restingFraction={SHEET_RESTING_FRACTION}
+        restingFraction={pin || hasNoResults ? 1 : SHEET_RESTING_FRACTION}
         contentKey={pin ? 'pin' : String(hasEndpoints)}
         topInset={topBarHeight + spacing.s}
         floatingControls={

@@ -40,7 +40,7 @@ export function JourneyDetailScreen({
         origin={request.from}
         destination={request.to}
         legs={journey.legs}
-        topInset={insets.top}
+        topInset={insets.top + spacing.l}
         bottomInset={sheetHeight}
       />
       <MapTopBar
@@ -94,9 +94,14 @@ function JourneyHeader({
           <Text role="heading" variant="title">
             {title}
           </Text>
-          <Text variant="label" color="textSecondary">
-            {departure} – {arrival} · {walking}
-          </Text>
+          <Row gap="xs" style={styles.facts}>
+            <Text variant="label" color="textSecondary" style={styles.fact}>
+              {departure} – {arrival} ·
+            </Text>
+            <Text variant="label" color="textSecondary" style={styles.fact}>
+              {walking}
+            </Text>
+          </Row>
         </View>
         <DurationText minutes={getJourneyMinutes(journey)} variant="display" />
       </Row>
@@ -107,5 +112,7 @@ function JourneyHeader({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  facts: { flexWrap: 'wrap' },
+  fact: { flexShrink: 1 },
   header: { gap: spacing.m, marginBottom: spacing.xs },
 });

@@ -61,17 +61,18 @@ export function BikeAction({
   const { formatMoney } = useFormatters();
   const openTab = useOpenTab();
 
+  const facts = [
+    t('plan.detail.bikes', { count: leg.bikesAvailable }),
+    t('plan.detail.docks', { count: leg.docksAvailable }),
+    costMinor !== null &&
+      t('plan.detail.bikeCost', { price: formatMoney(costMinor) }),
+  ];
+
   return (
     <View style={styles.footer}>
       <Text variant="caption" color="textSecondary">
-        {t('plan.detail.bikes', { count: leg.bikesAvailable })} ·{' '}
-        {t('plan.detail.docks', { count: leg.docksAvailable })}
+        {facts.filter(Boolean).join('\n')}
       </Text>
-      {costMinor !== null && (
-        <Text variant="caption" color="textSecondary">
-          {t('plan.detail.bikeCost', { price: formatMoney(costMinor) })}
-        </Text>
-      )}
       <Button
         isCompact
         variant="soft"

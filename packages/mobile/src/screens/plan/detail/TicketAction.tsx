@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Banner, Button, Text } from '../../../components';
 import { getEpochMs, MINUTE_MS } from '../../../helpers/time';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -12,6 +13,9 @@ import type { Journey, SuggestedTicket } from '../../../services/generated';
 import { useCurrentMinute } from '../useCurrentMinute';
 import { CoverageCard } from './CoverageCard';
 import { useTicketAdvice } from './useTicketAdvice';
+
+/** In a narrower window the icon would push the price onto a second line. */
+const MIN_ICON_WINDOW_WIDTH = 360;
 
 interface TicketActionProps {
   journey: Journey;
@@ -80,6 +84,7 @@ function BuyButton({ suggestion }: { suggestion?: SuggestedTicket }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   const openPurchase = useSignInGate('ticket', () =>
     navigation.navigate('TicketPurchase', {
       productId: suggestion?.productId ?? null,
@@ -90,7 +95,7 @@ function BuyButton({ suggestion }: { suggestion?: SuggestedTicket }) {
     <Button
       isCompact
       variant={suggestion ? 'primary' : 'soft'}
-      icon={TicketIcon}
+      icon={hasRoomForIcon ? TicketIcon : undefined}
       label={
         suggestion
           ? t('plan.ticket.buyFor', {
