@@ -9,6 +9,8 @@ import {
 } from 'react-native';
 import { useSettings } from './settingsStore';
 
+const MAX_TAP_DISTANCE = 10;
+
 interface ForwardRefComponent {
   render: (props: TextProps, ref: unknown) => ReactNode;
 }
@@ -46,12 +48,30 @@ function resetClippedScroll({ target }: Event) {
   if (overflowX === 'hidden' && overflowY === 'hidden') target.scrollTop = 0;
 }
 
+/** On a phone, dragging a sheet does not also press the row under the finger. */
+function suppressClicksAfterDrag() {
+  let start = { x: 0, y: 0 };
+  window.addEventListener(
+    'pointerdown',
+    ({ x, y }) => (start = { x, y }),
+    true
+  );
+
+  function handleClick(event: MouseEvent) {
+    const isFromPointer = event.detail > 0;
+    const distance = Math.hypot(event.x - start.x, event.y - start.y);
+    if (isFromPointer && distance > MAX_TAP_DISTANCE) event.stopPropagation();
+  }
+  window.addEventListener('click', handleClick, true);
+}
+
 export function applyWebCompatibility(): void {
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.activeElement,
   });
   window.addEventListener('scroll', resetClippedScroll, { capture: true });
+  suppressClicksAfterDrag();
   const { fontScale } = useSettings.getState();
   if (fontScale !== 1) emulateFontScale(fontScale);
 }
