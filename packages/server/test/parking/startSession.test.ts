@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import {
   createIdempotencyHeaders,
   deliverWebhooks,
+  settlePayments,
 } from '../support/payments.js';
 import { it } from './fixtures.js';
 import { advanceMinutes, publishZones } from './support.js';
@@ -59,6 +60,23 @@ it.for([
     expect(response.json().code).toBe(code);
   }
 );
+
+it('refunds a payment that is confirmed after paid hours ended', async ({
+  server,
+  driver,
+}) => {
+  await publishZones(server, [createFeature({ activeHours: '08:00-09:01' })]);
+  await driver.requestSession({
+    durationMinutes: 15,
+    expectedAmountMinor: 200,
+  });
+  advanceMinutes(server, 2);
+
+  await settlePayments(server);
+
+  expect(server.paymentGateway.listCharges()).toHaveLength(1);
+  expect(server.paymentGateway.getBalanceMinor()).toBe(0);
+});
 
 it('charges once for a repeated request', async ({ server, driver }) => {
   const headers = createIdempotencyHeaders();

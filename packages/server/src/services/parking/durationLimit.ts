@@ -3,7 +3,7 @@ import { ConflictError } from '../../errors/ApiError.js';
 import { addMilliseconds, MINUTE_MS } from '../../helpers/time.js';
 import { getPaidHoursState, type PaidHoursState } from './paidHours.js';
 import { countSteps, STEP_MINUTES } from './pricing.js';
-import { listOpenOrders, sumMinutes } from './sessionOrders.js';
+import { listPendingOrders, sumMinutes } from './sessionOrders.js';
 import type { ParkingSession } from './sessionQueries.js';
 
 export const DURATION_LIMIT_REASONS = ['zone_maximum', 'paid_hours'] as const;
@@ -33,7 +33,7 @@ export function getExtensionLimit(
   session: ParkingSession,
   timeZone: string
 ): DurationLimit {
-  const pendingMinutes = sumMinutes(listOpenOrders(session));
+  const pendingMinutes = sumMinutes(listPendingOrders(session));
   const endAt = addMilliseconds(session.endAt, pendingMinutes * MINUTE_MS);
   const usedMinutes = (endAt.getTime() - session.startAt.getTime()) / MINUTE_MS;
   return calculateDurationLimit(

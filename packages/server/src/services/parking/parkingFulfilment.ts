@@ -1,5 +1,6 @@
 import { addMilliseconds, MINUTE_MS } from '../../helpers/time.js';
-import type { OrderFulfilment } from '../orders/OrderFulfilment.js';
+import type { OrderFulfilment, OrderScope } from '../orders/OrderFulfilment.js';
+import { getPaidHoursState } from './paidHours.js';
 import { sumMinutes } from './sessionOrders.js';
 import {
   getSessionOfOrder,
@@ -14,13 +15,20 @@ function getOrderDurationMs({ orders }: ParkingSession, orderId: string) {
   );
 }
 
+function isFreeNow({ now, config }: OrderScope, session: ParkingSession) {
+  return !getPaidHoursState(session.activeHours, now, config.CITY_TIME_ZONE)
+    .isPaid;
+}
+
 export const parkingFulfilment: OrderFulfilment = {
   /** A session starts when its payment is confirmed. An ended one cannot be extended. */
-  async fulfilOrder({ transaction, now }, order) {
+  async fulfilOrder(scope, order) {
+    const { transaction, now } = scope;
     const session = await getSessionOfOrder(transaction, order.id);
     const durationMs = getOrderDurationMs(session, order.id);
     switch (getSessionStatus(session, now)) {
       case 'pending':
+        if (isFreeNow(scope, session)) return 'unfulfillable';
         await updateSession(transaction, session.id, {
           status: 'active',
           startAt: now,

@@ -44,7 +44,7 @@ export function listPaidOrders({ orders }: ParkingSession) {
   return orders.filter(({ status }) => ['paid', 'refunded'].includes(status));
 }
 
-export function listOpenOrders({ orders }: ParkingSession) {
+export function listPendingOrders({ orders }: ParkingSession) {
   return orders.filter(({ status }) => status === 'created');
 }
 

@@ -5,7 +5,7 @@ import type { ServiceContext } from '../context.js';
 import { describeOrder } from '../orders/orderQueries.js';
 import { getExtensionLimit } from './durationLimit.js';
 import {
-  listOpenOrders,
+  listPendingOrders,
   listPaidOrders,
   sumNetAmount,
 } from './sessionOrders.js';
@@ -30,14 +30,14 @@ function describeSession(
 ) {
   const status = getSessionStatus(session, clock.getCurrentTime());
   const payments = listPaidOrders(session);
-  const openOrders = listOpenOrders(session);
+  const pendingOrders = listPendingOrders(session);
   return {
     ...session,
     status,
-    amountMinor: sumNetAmount(status === 'pending' ? openOrders : payments),
+    amountMinor: sumNetAmount(status === 'pending' ? pendingOrders : payments),
     orderIds: session.orders.map(order => order.orderId),
     payments,
-    pendingOrderId: openOrders[0]?.orderId ?? null,
+    pendingOrderId: pendingOrders[0]?.orderId ?? null,
     extensionLimit:
       status === 'active'
         ? getExtensionLimit(session, config.CITY_TIME_ZONE)
