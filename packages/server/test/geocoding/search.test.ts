@@ -178,6 +178,29 @@ describe('GET /geocoding/search', () => {
     ]);
   });
 
+  it('places an airport at its bus stop', async ({ server }) => {
+    const timetable = createTestTimetable({
+      stops: [{ id: 'A', name: 'Aeroport', lat: 45.01, lon: 25 }, { id: 'B' }],
+      trips: [
+        {
+          stopTimes: [
+            ['A', '09:00'],
+            ['B', '09:30'],
+          ],
+        },
+      ],
+    });
+    await publishTimetable(server.context, timetable);
+    await publishPlaces(server, [
+      { aeroway: 'aerodrome', name: 'Ghimbav' },
+      45,
+    ]);
+
+    expect(await searchPlaces(server, 'ghimbav')).toMatchObject([
+      { lat: 45.01 },
+    ]);
+  });
+
   it('returns at most 10 places', async ({ server }) => {
     const streets = Array.from({ length: 15 }, (_, index) =>
       createStreet(`Aleea ${index}`, 45, 45.001)

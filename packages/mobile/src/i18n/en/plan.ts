@@ -78,7 +78,8 @@ export const plan = {
   detail: {
     offline: "You're offline. Times are no longer updated.",
     refreshFailed: "We couldn't refresh these times. They may be out of date.",
-    withdrawn: 'Bus times have changed, so this journey may no longer work.',
+    withdrawn:
+      'We no longer recommend this journey. A bus may be late or cancelled.',
     seeOthers: 'See other journeys',
     walk: 'Walk {{duration}} · {{distance}}',
     bike: 'Cycle {{duration}} · {{distance}}',

@@ -91,7 +91,7 @@ export const plan: RomanianTexts<typeof en.plan> = {
     refreshFailed:
       'Nu am putut actualiza orele. S-ar putea să nu mai fie corecte.',
     withdrawn:
-      'Orele autobuzelor s-au schimbat și traseul s-ar putea să nu mai fie posibil.',
+      'Nu mai recomandăm acest traseu. Un autobuz poate fi întârziat sau anulat.',
     seeOthers: 'Vezi alte trasee',
     walk: 'Pe jos {{duration}} · {{distance}}',
     bike: 'Pedalezi {{duration}} · {{distance}}',

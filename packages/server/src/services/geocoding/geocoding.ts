@@ -10,7 +10,10 @@ import {
 import { matchAddresses } from '../../planner/places/matchAddresses.js';
 import type { Place, SearchablePlace } from '../../planner/places/placeData.js';
 import { buildPlaceIndex } from '../../planner/places/placeIndex.js';
-import { findNearestInIndex } from '../../planner/places/proximity.js';
+import {
+  findNearest,
+  findNearestInIndex,
+} from '../../planner/places/proximity.js';
 import { rankPlaces } from '../../planner/places/rankPlaces.js';
 import { shortenQuery } from '../../planner/places/shortenQuery.js';
 import type { TimetableStore } from '../transit/timetableStore.js';
@@ -18,6 +21,8 @@ import type { PlaceStore } from './placeStore.js';
 
 const STOP_PROMINENCE = 0.45;
 const STOP_RADIUS_METRES = 300;
+const AIRPORT_RADIUS_METRES = 4000;
+const AIRPORT_WORDS = ['aeroport', 'airport'];
 const SHORT_QUERY_FACTOR = 0.85;
 const EMPTY_INDEX = buildPlaceIndex({ landmarks: [], streets: [] });
 
@@ -51,6 +56,19 @@ function matchPlaces(context: GeocodingContext, query: string) {
   ];
 }
 
+/** An airport's centre lies on its runway; its stop is at the terminal. */
+function moveToTerminal(context: GeocodingContext, place: Place): Place {
+  const stopNames = context.timetableStore.getValue()?.stopTextIndex;
+  if (place.category !== 'airport' || !stopNames) return place;
+
+  const stops = AIRPORT_WORDS.flatMap(word => stopNames.searchItems(word)).map(
+    match => match.item
+  );
+  const { lat, lon } =
+    findNearest(stops, place, AIRPORT_RADIUS_METRES) ?? place;
+  return { ...place, lat, lon };
+}
+
 function addDescription(context: GeocodingContext, place: Place): Place {
   const index = context.placeStore.getValue() ?? EMPTY_INDEX;
   const { name, category, lat, lon } = place;
@@ -73,7 +91,7 @@ export function searchPlaces(
     })),
   ];
   return rankPlaces(matches, origin).map(place =>
-    addDescription(context, place)
+    addDescription(context, moveToTerminal(context, place))
   );
 }
 

@@ -5,14 +5,7 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { RadioButtonIcon } from 'phosphor-react-native/src/icons/RadioButton';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Card,
-  Divider,
-  Icon,
-  IconButton,
-  Text,
-  Touchable,
-} from '../../../components';
+import { Card, Icon, IconButton, Text, Touchable } from '../../../components';
 import { createStylesHook, sizes, spacing } from '../../../theme';
 import type { EndpointField, TripForm } from '../useTripForm';
 
@@ -44,7 +37,7 @@ export function EndpointsCard({ onBack, ...fieldProps }: EndpointsCardProps) {
       )}
       <View style={styles.fill}>
         <EndpointRow field="from" {...fieldProps} />
-        <Divider />
+        <View style={styles.divider} />
         <EndpointRow field="to" {...fieldProps} />
       </View>
       <IconButton
@@ -87,14 +80,20 @@ function EndpointRow({
   );
 }
 
-const useStyles = createStylesHook(({ shadows }) => ({
+const useStyles = createStylesHook(({ colors, shadows }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 0,
     paddingRight: spacing.xs,
   },
-  floatingCard: { paddingLeft: 0, boxShadow: shadows.floating },
+  floatingCard: {
+    paddingLeft: 0,
+    backgroundColor: colors.surfaceElevated,
+    boxShadow: shadows.floating,
+  },
+  // The border colour does not show on the dark theme's elevated surface.
+  divider: { height: 1, backgroundColor: colors.textPrimary, opacity: 0.12 },
   fill: { flex: 1 },
   row: {
     minHeight: sizes.touchTarget + spacing.xxs,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
 import type { TravelMode } from '../../../services/journeys';
-import { createStylesHook, radius, spacing } from '../../../theme';
+import { createStylesHook, radius, sizes, spacing } from '../../../theme';
 import { MODE_ICONS } from '../travelModes';
 
 interface ModeToggleProps {
@@ -52,9 +52,9 @@ export function ModeToggle({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  touchTarget: { paddingVertical: spacing.xs },
+  touchTarget: { flexGrow: 1, paddingVertical: spacing.xs },
   pill: {
-    minWidth: 52,
+    minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

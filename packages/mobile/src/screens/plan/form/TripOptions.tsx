@@ -3,7 +3,7 @@ import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Row } from '../../../components';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -64,7 +64,7 @@ export function TripOptions({
         accessibilityLabel={t('plan.time.chipLabel', { value: timeLabel })}
         onPress={onEditTime}
       />
-      <Row gap="xs">
+      <Row gap="xs" style={styles.modes}>
         {TRAVEL_MODES.map(mode => (
           <ModeToggle
             key={mode}
@@ -78,3 +78,5 @@ export function TripOptions({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ modes: { flexGrow: 1 } });
