@@ -15,6 +15,11 @@ export async function readShapes(reader: FeedReader) {
     shapes.set(id, points);
   });
 
+  if (shapes.size === 0) {
+    reader.reportWarning(
+      'shapes.txt: no shapes, so routes are drawn straight between stops'
+    );
+  }
   for (const points of shapes.values()) {
     points.sort((left, right) => left.sequence - right.sequence);
   }

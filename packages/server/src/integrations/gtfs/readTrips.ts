@@ -33,6 +33,7 @@ type FeedIndexes = Record<
 
 function readTrip(row: Row, id: string, indexes: FeedIndexes): FeedTrip {
   const { routeIndexes, serviceIndexes, shapeIndexes } = indexes;
+  const hasShape = shapeIndexes.size > 0 && row.hasValue('shape_id');
   return {
     id,
     routeIndex: row.readReference('route_id', routeIndexes, 'routes.txt'),
@@ -41,7 +42,7 @@ function readTrip(row: Row, id: string, indexes: FeedIndexes): FeedTrip {
       serviceIndexes,
       'calendar.txt or calendar_dates.txt'
     ),
-    shapeIndex: row.hasValue('shape_id')
+    shapeIndex: hasShape
       ? row.readReference('shape_id', shapeIndexes, 'shapes.txt')
       : NO_INDEX,
     headsign: row.getText('trip_headsign'),
@@ -55,7 +56,10 @@ function readOptionalSeconds(row: Row, column: string): number | null {
 
 function readStopTime(row: Row, { stopIndexes }: FeedIndexes): FeedStopTime {
   const arrivalSeconds = readOptionalSeconds(row, 'arrival_time');
-  const departureSeconds = readOptionalSeconds(row, 'departure_time');
+  const departureSeconds =
+    row.getText('departure_time') === row.getText('arrival_time')
+      ? arrivalSeconds
+      : readOptionalSeconds(row, 'departure_time');
   return {
     line: row.line,
     stopIndex: row.readReference('stop_id', stopIndexes, 'stops.txt'),
