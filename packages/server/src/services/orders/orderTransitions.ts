@@ -1,7 +1,7 @@
 // Every way out of the `created` status. Each runs under the order's row lock and
 // is idempotent, so results may arrive repeatedly, late and in any order.
 import { sql } from 'kysely';
-import { getFirstRow, prepareQuery } from '../../db/preparedQueries.js';
+import { prepareQuery } from '../../db/preparedQueries.js';
 import type { OrderFailureReason, OrderRow } from '../../db/tables/payment.js';
 import type { GatewayPayment } from '../../integrations/payments/PaymentGateway.js';
 import type { ServiceContext } from '../context.js';
