@@ -37,8 +37,7 @@ export const departures = {
     add: 'Add to favourites',
     remove: 'Remove from favourites',
     hintTitle: 'Keep your stops at hand',
-    hintMessage:
-      'Find a stop and tap its star. Its next departures will be waiting here.',
+    hintMessage: 'Find a stop and tap its star to see its departures here.',
     loadFailed: "We couldn't load your favourite stops.",
   },
   departure: {

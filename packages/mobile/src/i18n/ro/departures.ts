@@ -43,8 +43,7 @@ export const departures: RomanianTexts<typeof en.departures> = {
     add: 'Adaugă la favorite',
     remove: 'Scoate de la favorite',
     hintTitle: 'Stațiile tale, la îndemână',
-    hintMessage:
-      'Caută o stație și apasă pe stea. Următoarele plecări te vor aștepta aici.',
+    hintMessage: 'Caută o stație și apasă pe stea ca să-i vezi plecările aici.',
     loadFailed: 'Nu am putut încărca stațiile tale favorite.',
   },
   departure: {
