@@ -24,10 +24,11 @@ export const plan = {
     lastMode: 'Keep at least one way to travel',
   },
   search: {
-    placeholder: 'Place, address or stop',
+    placeholder: 'Place or address',
     addAddress: 'Add address',
     removeAddress: 'Remove this address',
     recent: 'Recent',
+    clear: 'Clear',
     clearRecent: 'Clear recent searches',
     hint: 'You can also press and hold anywhere on the map.',
     emptyTitle: 'No places found',

@@ -27,10 +27,11 @@ export const plan: RomanianTexts<typeof en.plan> = {
     lastMode: 'Păstrează cel puțin un mod de deplasare',
   },
   search: {
-    placeholder: 'Loc, adresă sau stație',
+    placeholder: 'Loc sau adresă',
     addAddress: 'Adaugă',
     removeAddress: 'Șterge această adresă',
     recent: 'Recente',
+    clear: 'Șterge',
     clearRecent: 'Șterge căutările recente',
     hint: 'Poți și să ții apăsat oriunde pe hartă.',
     emptyTitle: 'Niciun loc găsit',

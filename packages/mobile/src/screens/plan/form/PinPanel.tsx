@@ -44,7 +44,7 @@ export function PinPanel({ point, trip, onClose }: PinPanelProps) {
             {place.name}
           </Text>
           <Text variant="label" color="textSecondary">
-            {[place.description, distance].filter(Boolean).join(' · ')}
+            {[distance, place.description].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <IconButton

@@ -19,7 +19,7 @@ export function RecentPlaces(props: Omit<PlaceListProps, 'places'>) {
         </Text>
         <TextButton
           variant="caption"
-          label={t('common.clear')}
+          label={t('plan.search.clear')}
           accessibilityLabel={t('plan.search.clearRecent')}
           onPress={clearRecentPlaces}
           style={styles.clearButton}
