@@ -95,7 +95,7 @@ export const plan = {
     bikes_other: '{{count}} bikes here',
     docks_one: '{{count}} free dock at the end',
     docks_other: '{{count}} free docks at the end',
-    bikeCost: 'Bike hire for this journey: about {{price}}',
+    bikeCost: 'Bike hire: about {{price}} in all',
     findBike: 'Find bike',
   },
   ticket: {

@@ -111,7 +111,7 @@ export const plan: RomanianTexts<typeof en.plan> = {
     docks_one: '{{count}} loc liber la sosire',
     docks_few: '{{count}} locuri libere la sosire',
     docks_other: '{{count}} de locuri libere la sosire',
-    bikeCost: 'Bicicleta costă circa {{price}} pe acest traseu',
+    bikeCost: 'Închiriere: circa {{price}} în total',
     findBike: 'Găsește o bicicletă',
   },
   ticket: {
