@@ -18,12 +18,18 @@ async function findBackCamera(): Promise<CameraDevice> {
 export function NativeQrScanner(props: QrScannerProps) {
   const { isTorchOn, onUnavailable, style } = props;
   const [device, setDevice] = useState<CameraDevice>();
+  const [isRunning, setIsRunning] = useState(false);
   const output = useQrOutput(props);
   const reportUnavailable = useEffectEvent(onUnavailable);
 
   useEffect(() => {
     findBackCamera().then(setDevice, () => reportUnavailable());
   }, []);
+
+  function handleError(error: Error) {
+    // Android cancels a torch request that a newer one or a pause interrupts.
+    if (!error.message.includes('OperationCanceledException')) onUnavailable();
+  }
 
   if (!device) return null;
 
@@ -33,11 +39,13 @@ export function NativeQrScanner(props: QrScannerProps) {
       isActive
       device={device}
       outputs={[output]}
-      // Setting either mode fails on a camera without a torch.
-      torchMode={device.hasTorch ? torchMode : undefined}
+      // Setting either mode fails without a torch, and on Android before the start.
+      torchMode={device.hasTorch && isRunning ? torchMode : undefined}
       // Android's default SurfaceView ignores rounded corners and transforms.
       implementationMode="compatible"
-      onError={onUnavailable}
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
+      onError={handleError}
       style={style}
     />
   );

@@ -36,6 +36,10 @@ async function renderScanner(backCamera?: { hasTorch: boolean }) {
   return props;
 }
 
+function startCamera() {
+  act(() => getLastArgument(Camera).onStarted());
+}
+
 it('reports a phone without a back camera', async () => {
   const { onUnavailable } = await renderScanner(undefined);
 
@@ -50,14 +54,34 @@ it('reports a camera that fails', async () => {
   expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
 
+it('keeps scanning after a cancelled torch request', async () => {
+  const { onUnavailable } = await renderScanner({ hasTorch: true });
+
+  getLastArgument(Camera).onError(
+    new Error('CameraControl$OperationCanceledException: Camera is not active.')
+  );
+
+  expect(onUnavailable).not.toHaveBeenCalled();
+});
+
+it('sets no torch mode before the camera has started', async () => {
+  await renderScanner({ hasTorch: true });
+
+  expect(getLastArgument(Camera).torchMode).toBeUndefined();
+});
+
 it('switches the torch on', async () => {
   await renderScanner({ hasTorch: true });
+
+  startCamera();
 
   expect(getLastArgument(Camera).torchMode).toBe('on');
 });
 
 it('sets no torch mode on a camera without a torch', async () => {
   await renderScanner({ hasTorch: false });
+
+  startCamera();
 
   expect(getLastArgument(Camera).torchMode).toBeUndefined();
 });
