@@ -24,9 +24,11 @@ type Listener = (result: Position | LocationFailure) => void;
 function startNativeWatch(onResult: Listener): Unsubscribe {
   // The library applies its `timeout` option to single requests only.
   const timer = setTimeout(() => onResult('no_fix'), FIRST_FIX_TIMEOUT_MS);
+  let hasFix = false;
   const watchId = Geolocation.watchPosition(
     ({ coords }) => {
       clearTimeout(timer);
+      hasFix = true;
       onResult({
         lat: coords.latitude,
         lon: coords.longitude,
@@ -35,7 +37,10 @@ function startNativeWatch(onResult: Listener): Unsubscribe {
     },
     error => {
       clearTimeout(timer);
-      onResult(error.code === error.PERMISSION_DENIED ? 'denied' : 'no_fix');
+      if (error.code === error.PERMISSION_DENIED) return onResult('denied');
+      // A brief loss of signal is an error too, and no fix follows it until the
+      // phone has moved by `distanceFilter`.
+      if (!hasFix) onResult('no_fix');
     },
     WATCH_OPTIONS
   );

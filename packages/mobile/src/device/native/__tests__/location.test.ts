@@ -66,6 +66,16 @@ it.each([
   expect(onFailure.mock.calls).toEqual([[expected]]);
 });
 
+it('keeps its fix through a loss of signal', () => {
+  const { onFailure } = startWatch();
+  const [, onError] = watchMock.mock.lastCall;
+  emitFix();
+
+  onError({ code: 2, PERMISSION_DENIED: 1 });
+
+  expect(onFailure).not.toHaveBeenCalled();
+});
+
 it('gives a later subscriber the current position at once', () => {
   const { service } = startWatch();
   emitFix();
