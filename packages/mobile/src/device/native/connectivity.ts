@@ -2,6 +2,7 @@ import NetInfo, {
   NetInfoStateType,
   type NetInfoState,
 } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Connectivity } from '../Connectivity';
 
 // Both platforms report `isConnected: false` while the type is unknown.
@@ -16,6 +17,11 @@ export function createConnectivity(): Connectivity {
   let isOnline = true;
   NetInfo.addEventListener(state => {
     isOnline = isOnlineState(state);
+  });
+
+  // iOS reports no change that happens while the app is in the background.
+  AppState.addEventListener('change', status => {
+    if (status === 'active') void NetInfo.refresh();
   });
 
   return {

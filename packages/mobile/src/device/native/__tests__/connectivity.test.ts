@@ -1,9 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
+import { setAppState } from '../../../../test/setAppState';
 import { createConnectivity } from '../connectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   __esModule: true,
-  default: { configure: jest.fn(), addEventListener: jest.fn() },
+  default: {
+    configure: jest.fn(),
+    addEventListener: jest.fn(),
+    refresh: jest.fn(),
+  },
   NetInfoStateType: { unknown: 'unknown' },
 }));
 
@@ -36,4 +41,12 @@ it('notifies a subscriber when the connection is lost', () => {
   emitState({ type: 'none', isConnected: false });
 
   expect(onChange.mock.calls).toEqual([[false]]);
+});
+
+it('reads the connection again on return to the foreground', () => {
+  createConnectivity();
+
+  setAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, RefreshControl, type AppStateStatus } from 'react-native';
+import { RefreshControl } from 'react-native';
 import {
   createBoard,
   createDeparture,
 } from '../../../../test/departuresFixtures';
 import { setUpMockApi } from '../../../../test/mockApi';
 import { renderApp } from '../../../../test/renderApp';
+import { setAppState } from '../../../../test/setAppState';
 
 const api = setUpMockApi();
 const DEPARTURE_QUERIES = { queryKey: ['departures'] };
@@ -28,23 +29,10 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-  AppState.currentState = 'active';
-});
-
-function setAppState(status: AppStateStatus) {
-  AppState.currentState = status;
-  act(() => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock
-      .calls)
-      listener(status);
-  });
-}
+afterEach(() => jest.useRealTimers());
 
 /** Shows a departure in 4 minutes, which the server then moves to 9. */
 async function renderDepartures(options: Parameters<typeof renderApp>[1]) {
-  jest.mocked(AppState.addEventListener).mockClear();
   api.setResponse('GET /departures', createBoard());
   const app = await renderApp(api, options);
   await screen.findByText('4 min');
