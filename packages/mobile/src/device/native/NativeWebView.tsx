@@ -1,10 +1,32 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebViewProps } from '../WebView';
 
 // A payment challenge may use `about:srcdoc` frames. The library passes any
 // other scheme, such as a bank app's, to the system.
 const ALLOWED_ORIGINS = ['https://*', 'http://*', 'about:*'];
+
+/**
+ * Returns the keyboard's height above the navigation bar on Android, where an
+ * edge-to-edge window is not resized for it. The iOS web view insets itself.
+ */
+function useKeyboardInset(): number {
+  const [inset, setInset] = useState(0);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) =>
+        setInset(endCoordinates.height)
+      ),
+      Keyboard.addListener('keyboardDidHide', () => setInset(0)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+
+  return inset;
+}
 
 export function NativeWebView({
   url,
@@ -13,6 +35,8 @@ export function NativeWebView({
   onError,
   style,
 }: WebViewProps) {
+  const marginBottom = useKeyboardInset();
+
   return (
     <WebView
       source={{ uri: url }}
@@ -28,7 +52,7 @@ export function NativeWebView({
       }}
       onContentProcessDidTerminate={onError}
       onRenderProcessGone={onError}
-      containerStyle={style}
+      containerStyle={[style, { marginBottom }]}
       style={styles.page}
     />
   );

@@ -1,7 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { NativeWebView } from '../NativeWebView';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+afterEach(() => jest.restoreAllMocks());
 
 function renderWebView() {
   const onError = jest.fn();
@@ -32,4 +35,17 @@ it('stores nothing that the rider types', () => {
     incognito: true,
     saveFormDataDisabled: true,
   });
+});
+
+it("ends above Android's keyboard", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { webView } = renderWebView();
+
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { height: 280 },
+    })
+  );
+
+  expect(webView.props.containerStyle).toContainEqual({ marginBottom: 280 });
 });
