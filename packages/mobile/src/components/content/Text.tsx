@@ -1,4 +1,5 @@
 import {
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -11,6 +12,10 @@ import {
   type FontWeight,
   type TextVariant,
 } from '../../theme';
+
+// iOS scales the font but not the line height, so a frame that is rounded to
+// just below the line height shrinks fitted text to 4 points.
+const FITTED_STYLE = Platform.select({ ios: { lineHeight: undefined } });
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -39,6 +44,7 @@ export function Text({
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
         isTabular && { fontVariant: ['tabular-nums'] },
+        props.adjustsFontSizeToFit && FITTED_STYLE,
         style,
       ]}
       {...props}
