@@ -34,7 +34,7 @@ export function Stepper({
         isDisabled={value - step < min}
         onPress={() => onChange(value - step)}
       />
-      <View aria-live="polite" style={styles.value}>
+      <View aria-live="polite" collapsable={false} style={styles.value}>
         {children ?? (
           <Text variant="title" isTabular>
             {value}

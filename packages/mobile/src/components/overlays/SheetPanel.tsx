@@ -51,6 +51,7 @@ export function SheetPanel({
   const animatedIndex = useSharedValue(-1);
   const topInset = useSafeAreaInsets().top + spacing.s;
   const maxHeight = useWindowDimensions().height - topInset;
+  const dismissSheet = isDismissible ? onClose : undefined;
 
   useEffect(() => {
     if (isOpen) sheetRef.current?.expand();
@@ -62,15 +63,14 @@ export function SheetPanel({
       role="dialog"
       aria-label={accessibilityLabel}
       aria-hidden={!isOpen}
+      collapsable={false}
+      onAccessibilityEscape={dismissSheet}
       style={[
         StyleSheet.absoluteFill,
         { pointerEvents: isOpen ? 'auto' : 'none' },
       ]}
     >
-      <Backdrop
-        animatedIndex={animatedIndex}
-        onPress={isDismissible ? onClose : undefined}
-      />
+      <Backdrop animatedIndex={animatedIndex} onPress={dismissSheet} />
       <BottomSheet
         ref={sheetRef}
         accessible={false}

@@ -48,6 +48,14 @@ it('closes with its close button', async () => {
   expect(screen.queryByText('Content')).toBeNull();
 });
 
+it("closes with VoiceOver's escape gesture", async () => {
+  await openSheet();
+
+  fireEvent(screen.getByText('Content'), 'accessibilityEscape');
+
+  expect(screen.queryByText('Content')).toBeNull();
+});
+
 it('disables its close button while not dismissible', async () => {
   await openSheet({ isDismissible: false });
 
