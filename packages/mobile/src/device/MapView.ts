@@ -80,6 +80,7 @@ export interface MapViewProps {
   colorScheme: 'light' | 'dark';
   /** When false, the map ignores touches, so a scroll view around it scrolls. */
   isInteractive: boolean;
+  isScreenFocused: boolean;
   markers: MapMarker[];
   /** Later polylines are drawn above earlier ones. */
   polylines: MapPolyline[];

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type {
@@ -13,7 +14,7 @@ import { UserDot } from './UserDot';
 const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
 type CityMapProps = Pick<MapViewProps, 'camera' | 'accessibilityLabel'> &
-  Partial<Omit<MapViewProps, 'colorScheme' | 'padding'>> & {
+  Partial<Omit<MapViewProps, 'colorScheme' | 'isScreenFocused' | 'padding'>> & {
     padding?: Partial<MapPadding>;
     userPosition?: MapPoint | null;
   };
@@ -32,6 +33,7 @@ export function CityMap({
   const { t } = useTranslation();
   const { MapView } = useServices().device;
   const { colorScheme } = useTheme();
+  const isScreenFocused = useIsFocused();
 
   const userMarkers: MapMarker[] = userPosition
     ? [
@@ -55,6 +57,7 @@ export function CityMap({
       padding={{ ...NO_PADDING, ...padding }}
       colorScheme={colorScheme}
       isInteractive={isInteractive}
+      isScreenFocused={isScreenFocused}
       markers={themedMarkers}
       polylines={polylines}
       polygons={polygons}

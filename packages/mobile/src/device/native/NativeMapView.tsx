@@ -37,24 +37,43 @@ function toMapRegion(region: Region, viewport: ViewportSize): MapRegion {
   };
 }
 
-function MeasuredMap(props: MapViewProps & { viewport: ViewportSize }) {
-  const { camera, viewport, colorScheme, isInteractive } = props;
+interface MeasuredMapProps extends MapViewProps {
+  size: ViewportSize;
+  isReady: boolean;
+  onReady: () => void;
+}
+
+function MeasuredMap(props: MeasuredMapProps) {
+  const { camera, size, padding, colorScheme, isInteractive, isReady } = props;
+  const viewport = getViewportSize(size, padding);
+  // Google Maps cannot fit a region when the padding leaves it no area.
+  const bottomPadding = size.height - padding.top - viewport.height;
   const mapRef = useRef<MapView>(null);
   const isMotionReduced = useReducedMotion();
-  const [isReady, setIsReady] = useState(false);
   const [initialRegion] = useState(() =>
     toNativeRegion(resolveCamera(camera, viewport), viewport)
   );
+  const latestRegion = useRef(initialRegion);
 
   function moveCamera(position: CameraPosition, isAnimated: boolean) {
+    latestRegion.current = toNativeRegion(position, viewport);
     mapRef.current?.animateToRegion(
-      toNativeRegion(position, viewport),
+      latestRegion.current,
       isAnimated && !isMotionReduced ? CAMERA_ANIMATION_MS : 0
     );
   }
 
   function reportRegion(region: Region) {
+    latestRegion.current = region;
     props.onRegionChange?.(toMapRegion(region, viewport));
+  }
+
+  // Android rebuilds the map each time its screen is shown again, from the
+  // camera that it had when the screen was hidden.
+  function handleReady() {
+    if (isReady) mapRef.current?.animateToRegion(latestRegion.current, 0);
+    reportRegion(latestRegion.current);
+    props.onReady();
   }
 
   const recordRiderMove = useCameraSync({
@@ -70,7 +89,7 @@ function MeasuredMap(props: MapViewProps & { viewport: ViewportSize }) {
       style={StyleSheet.absoluteFill}
       accessibilityLabel={props.accessibilityLabel}
       initialRegion={initialRegion}
-      mapPadding={props.padding}
+      mapPadding={{ ...padding, bottom: bottomPadding }}
       userInterfaceStyle={colorScheme}
       customMapStyle={GOOGLE_MAP_STYLES[colorScheme]}
       scrollEnabled={isInteractive}
@@ -80,10 +99,7 @@ function MeasuredMap(props: MapViewProps & { viewport: ViewportSize }) {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
-      onMapReady={() => {
-        setIsReady(true);
-        reportRegion(initialRegion);
-      }}
+      onMapReady={handleReady}
       onRegionChangeComplete={reportRegion}
       // Apple Maps never sets `isGesture` on a region change.
       onPanDrag={recordRiderMove}
@@ -104,6 +120,9 @@ function MeasuredMap(props: MapViewProps & { viewport: ViewportSize }) {
 
 export function NativeMapView(props: MapViewProps) {
   const [size, setSize] = useState<ViewportSize>();
+  const [isReady, setIsReady] = useState(false);
+  // On Android, a map that is hidden before it is ready never draws an overlay.
+  const isMounted = isReady || props.isScreenFocused;
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // Google Maps throws when it fits a region into a view without an area.
@@ -117,10 +136,12 @@ export function NativeMapView(props: MapViewProps) {
       pointerEvents={props.isInteractive ? 'auto' : 'none'}
       onLayout={updateSize}
     >
-      {size && (
+      {size && isMounted && (
         <MeasuredMap
           {...props}
-          viewport={getViewportSize(size, props.padding)}
+          size={size}
+          isReady={isReady}
+          onReady={() => setIsReady(true)}
         />
       )}
     </View>

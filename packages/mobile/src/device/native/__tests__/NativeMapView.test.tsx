@@ -26,11 +26,18 @@ const DEFAULT_PROPS: MapViewProps = {
   padding: PADDING,
   colorScheme: 'light',
   isInteractive: true,
+  isScreenFocused: true,
   markers: [],
   polylines: [],
   polygons: [],
   accessibilityLabel: 'Map',
 };
+
+function reportLayout() {
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 256, height: 512 } },
+  });
+}
 
 /** Renders a ready map whose padding leaves a square of one 256-point tile. */
 function renderMap(props: Partial<MapViewProps> = {}) {
@@ -38,9 +45,7 @@ function renderMap(props: Partial<MapViewProps> = {}) {
   render(<NativeMapView {...DEFAULT_PROPS} {...props} />, {
     createNodeMock: () => ({ animateToRegion }),
   });
-  fireEvent(screen.getByTestId('map'), 'layout', {
-    nativeEvent: { layout: { width: 256, height: 512 } },
-  });
+  reportLayout();
   const map = screen.getByLabelText('Map');
   fireEvent(map, 'mapReady');
   animateToRegion.mockClear();
@@ -84,6 +89,12 @@ describe('camera', () => {
     expect(onRegionChange.mock.lastCall[0].zoom).toBe(17);
   });
 
+  it('limits a padding that would cover the whole map', () => {
+    const { map } = renderMap({ padding: { ...PADDING, top: 300 } });
+
+    expect(map.props.mapPadding.bottom).toBe(164);
+  });
+
   it('stays still for an equal camera', () => {
     const { animateToRegion, updateProps } = renderMap();
 
@@ -119,6 +130,44 @@ describe('camera', () => {
       expect.objectContaining({ latitude: 60, longitude: 25 }),
       350
     );
+  });
+});
+
+describe('a hidden screen', () => {
+  it('repeats the last camera move when Android rebuilds the map', () => {
+    const { map, animateToRegion, updateProps } = renderMap();
+    updateProps({ camera: { center: { lat: 61, lon: 26 }, zoom: 10 } });
+
+    fireEvent(map, 'mapReady');
+
+    expect(animateToRegion).toHaveBeenLastCalledWith(
+      expect.objectContaining({ latitude: 61, longitude: 26 }),
+      0
+    );
+  });
+
+  it('reports the latest region when Android rebuilds the map', () => {
+    const onRegionChange = jest.fn();
+    const { map, updateProps } = renderMap({ onRegionChange });
+    updateProps({ camera: { center: CENTER, zoom: 15 } });
+
+    fireEvent(map, 'mapReady');
+
+    expect(onRegionChange.mock.lastCall[0].zoom).toBe(15);
+  });
+
+  it('keeps a map that is ready', () => {
+    renderMap().updateProps({ isScreenFocused: false });
+
+    expect(screen.getByLabelText('Map')).toBeOnTheScreen();
+  });
+
+  it('holds no map that is not ready yet', () => {
+    render(<NativeMapView {...DEFAULT_PROPS} isScreenFocused={false} />);
+
+    reportLayout();
+
+    expect(screen.queryByLabelText('Map')).toBeNull();
   });
 });
 
