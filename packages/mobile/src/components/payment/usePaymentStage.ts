@@ -13,7 +13,7 @@ const DELAY_THRESHOLD_MS = 5 * SECOND_MS;
  * - `unanswered`: the request got no response, so it may or may not have arrived.
  * - `delayed`: the order exists, and the bank has not answered in the usual time.
  */
-export type PaymentStage = 'ready' | 'processing' | 'unanswered' | 'delayed';
+type PaymentStage = 'ready' | 'processing' | 'unanswered' | 'delayed';
 
 export function usePaymentStage(
   attempt: PaymentAttempt | undefined,

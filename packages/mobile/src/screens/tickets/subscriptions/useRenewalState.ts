@@ -5,7 +5,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { Subscription } from '../../../services/generated';
 
 /** `unconfirmed`: the renewal date passed while the phone was offline. */
-export type RenewalState =
+type RenewalState =
   'scheduled' | 'cancelled' | 'pending' | 'failed' | 'unconfirmed';
 
 function getRenewalState(
