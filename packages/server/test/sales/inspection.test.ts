@@ -153,6 +153,21 @@ describe('POST /inspection/tickets', () => {
     });
   });
 
+  it('rejects a subscription while its rider awaits erasure', async ({
+    server,
+    payer,
+  }) => {
+    await completePurchase(server, payer, MONTHLY_PASS);
+    const [{ qrPayload }] = await listItems(payer, '/subscriptions');
+
+    await payer.post('/me/deletion');
+
+    expect(await inspectOnline(server, { qrPayload })).toMatchObject({
+      isValid: false,
+      status: 'cancelled',
+    });
+  });
+
   it.for([
     {
       oldKey: 'listed',

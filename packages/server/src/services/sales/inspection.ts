@@ -33,6 +33,8 @@ async function findSubscription(
   { firstId, lastId }: IdRange
 ) {
   const subscription = await selectSubscriptions(database)
+    .innerJoin('users', 'users.id', 'subscriptions.userId')
+    .select('users.deletionRequestedAt')
     .where(builder => builder.between('subscriptions.id', firstId, lastId))
     .where('status', '<>', 'pending')
     .orderBy('periodEnd', 'desc')
@@ -41,10 +43,15 @@ async function findSubscription(
 
   const now = clock.getCurrentTime();
   const validity = getValidity(subscription, now, config.CITY_TIME_ZONE);
+  // A deletion request gives up the paid days, until it is withdrawn.
+  const status = subscription.deletionRequestedAt
+    ? 'cancelled'
+    : validity.status;
   return {
     ...subscription,
     ...validity,
-    isValid: isLiveStatus(validity.status),
+    status,
+    isValid: isLiveStatus(status),
   };
 }
 
