@@ -34,7 +34,8 @@ async function authenticateRider(
   claims: Rider | null,
   access: RouteAccess
 ): Promise<Rider> {
-  const user = claims && (await findSessionUser(context, claims.sessionId));
+  const user =
+    claims && (await findSessionUser(context.database, claims.sessionId));
   if (!user) {
     throw new UnauthorizedError(
       'unauthorized',

@@ -31,6 +31,29 @@ describe('POST /auth/refresh', () => {
     expect((await refreshTokens(server, rider)).statusCode).toBe(200);
   });
 
+  it('accepts the first reply of two overlapping refreshes', async ({
+    server,
+    rider,
+  }) => {
+    const firstReply = (await refreshTokens(server, rider)).json();
+    await refreshTokens(server, rider);
+    server.clock.advanceTime(DAY_MS);
+
+    expect((await refreshTokens(server, firstReply)).statusCode).toBe(200);
+  });
+
+  it('accepts only one reply of two overlapping refreshes', async ({
+    server,
+    rider,
+  }) => {
+    const firstReply = (await refreshTokens(server, rider)).json();
+    const secondReply = (await refreshTokens(server, rider)).json();
+    await refreshTokens(server, secondReply);
+    server.clock.advanceTime(DAY_MS);
+
+    expect((await refreshTokens(server, firstReply)).statusCode).toBe(401);
+  });
+
   it('revokes the session on later reuse', async ({ server, rider }) => {
     const rotated = (await refreshTokens(server, rider)).json();
     server.clock.advanceTime(61 * SECOND_MS);

@@ -15,7 +15,7 @@ import {
   queueEmailLink,
 } from './emailLinks.js';
 import { assertCurrentPassword } from './passwords.js';
-import type { Rider } from './sessions.js';
+import { lockSessionUser, type Rider } from './sessions.js';
 import { countAttempt } from './throttle.js';
 
 async function queueConfirmation(
@@ -37,7 +37,7 @@ export async function requestEmailChange(
   await assertCurrentPassword(context, rider, currentPassword);
   await countAttempt(context, 'confirm_email', rider.userId);
   return context.database.transaction().execute(async transaction => {
-    const current = await lockActiveUser(transaction, rider.userId);
+    const current = await lockSessionUser(transaction, rider);
     const user = await updateUser(transaction, rider.userId, {
       pendingEmail: email === current.email ? null : email,
     });

@@ -5,7 +5,7 @@ import { ForbiddenError } from '../../errors/ApiError.js';
 import { addMilliseconds, MINUTE_MS } from '../../helpers/time.js';
 import type { ServiceContext } from '../context.js';
 import { getUser, updateUser } from '../users/profile.js';
-import { revokeUserSessions, type Rider } from './sessions.js';
+import { lockSessionUser, revokeUserSessions, type Rider } from './sessions.js';
 import { countAttempt, resetAttempts } from './throttle.js';
 
 /** After link sign-in, a forgotten password may be replaced for this long. */
@@ -75,6 +75,7 @@ export async function changePassword(
   const user = await context.database
     .transaction()
     .execute(async transaction => {
+      await lockSessionUser(transaction, rider);
       const updatedUser = await updateUser(transaction, rider.userId, {
         passwordHash,
       });

@@ -7,6 +7,7 @@ import { generateToken, hashToken } from '../../helpers/secrets.js';
 import { addMilliseconds, DAY_MS, SECOND_MS } from '../../helpers/time.js';
 import type { ServiceContext } from '../context.js';
 import { getUser } from '../users/profile.js';
+import { lockActiveUser } from '../users/userLocks.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 /** A refresh whose reply was lost may be repeated for this long. */
@@ -52,35 +53,53 @@ export async function createSession(
   return { sessionId, refreshToken, user };
 }
 
+/** Postpones the idle timeout of the token's session, which also locks that session. */
+function prolongSession(
+  transaction: Transaction,
+  tokenHash: string,
+  now: Date
+) {
+  return transaction
+    .updateTable('authSessions')
+    .from('refreshTokens')
+    .set({ expiresAt: addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS) })
+    .whereRef('sessionId', '=', 'authSessions.id')
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .returning(['sessionId', 'userId'])
+    .executeTakeFirst();
+}
+
 /** Returns undefined for a refused token, so that a revocation still commits. */
 async function rotateRefreshToken(
   transaction: Transaction,
   refreshToken: string,
   now: Date
 ): Promise<SessionGrant | undefined> {
-  const token = await transaction
-    .updateTable('authSessions')
-    .from('refreshTokens')
-    .set({ expiresAt: addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS) })
-    .whereRef('sessionId', '=', 'authSessions.id')
-    .where('tokenHash', '=', hashToken(refreshToken))
-    .where('expiresAt', '>', now)
-    .returning(['sessionId', 'userId', 'usedAt'])
-    .executeTakeFirst();
-  if (!token) return undefined;
+  const tokenHash = hashToken(refreshToken);
+  const session = await prolongSession(transaction, tokenHash, now);
+  if (!session) return undefined;
 
-  const { sessionId, userId, usedAt } = token;
+  const { sessionId, userId } = session;
+  const { usedAt } = await transaction
+    .selectFrom('refreshTokens')
+    .select('usedAt')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirstOrThrow();
   if (usedAt && now > addMilliseconds(usedAt, REFRESH_RETRY_WINDOW_MS)) {
     await revokeSession(transaction, refreshToken);
     return undefined;
   }
 
-  await transaction
-    .updateTable('refreshTokens')
-    .set({ usedAt: now })
-    .where('sessionId', '=', sessionId)
-    .where('usedAt', 'is', null)
-    .execute();
+  // A repeat leaves the earlier reply's token unused: the phone may keep either one.
+  if (!usedAt) {
+    await transaction
+      .updateTable('refreshTokens')
+      .set({ usedAt: now })
+      .where('sessionId', '=', sessionId)
+      .where('usedAt', 'is', null)
+      .execute();
+  }
   return {
     sessionId,
     refreshToken: await issueRefreshToken(transaction, sessionId),
@@ -115,11 +134,23 @@ const selectSessionUser = prepareQuery<{ sessionId: string }>()(
       .where('authSessions.id', '=', bindValue('sessionId'))
 );
 
-export async function findSessionUser(
-  { database }: ServiceContext,
-  sessionId: string
-) {
+export async function findSessionUser(database: Database, sessionId: string) {
   const [user] = await selectSessionUser(database, { sessionId });
+  return user;
+}
+
+/** For a change of credentials, whose session may be revoked while the request runs. */
+export async function lockSessionUser(
+  transaction: Transaction,
+  { userId, sessionId }: Rider
+): Promise<UserRow> {
+  const user = await lockActiveUser(transaction, userId);
+  if (!(await findSessionUser(transaction, sessionId))) {
+    throw new UnauthorizedError(
+      'unauthorized',
+      `Session ${sessionId} is revoked`
+    );
+  }
   return user;
 }
 
