@@ -12,6 +12,6 @@ export function createServiceContext(config: Config): ServiceContext {
     logger,
     database: createDatabase(config, logger),
     clock: systemClock,
-    mailer: createSmtpMailer(config),
+    mailer: createSmtpMailer(config, logger),
   };
 }

@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startSmtpCatcher } from '../../dev/mailbox/smtpCatcher.js';
+import { createLogger } from '../../src/integrations/logger.js';
 import { createSmtpMailer } from '../../src/integrations/mail/smtpMailer.js';
 import { renderMail } from '../../src/views/renderMail.js';
 
@@ -13,10 +16,21 @@ const MESSAGE = {
 };
 
 function createMailer(smtpUrl) {
-  return createSmtpMailer({
-    SMTP_URL: smtpUrl,
-    MAIL_FROM: 'drumo@example.com',
+  const config = { SMTP_URL: smtpUrl, MAIL_FROM: 'drumo@example.com' };
+  return createSmtpMailer(config, createLogger('silent'));
+}
+
+/** Returns the URL of an SMTP server that answers every recipient with 550 and `reply`. */
+async function startRejectingServer(reply) {
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo: (_address, _session, callback) => callback(new Error(reply)),
   });
+  onTestFinished(() => new Promise(resolve => server.close(resolve)));
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  return `smtp://127.0.0.1:${listener.address().port}`;
 }
 
 describe('renderMail', () => {
@@ -35,6 +49,22 @@ describe('SMTP mailer', () => {
     expect(catcher.caughtMails).toMatchObject([
       { recipient: 'ana@example.com', mail: { subject: 'Chitanța ta' } },
     ]);
+  });
+
+  it('does not fail for an address that does not exist', async () => {
+    const smtpUrl = await startRejectingServer('5.1.1 User unknown');
+
+    await expect(
+      createMailer(smtpUrl).sendMessage(MESSAGE)
+    ).resolves.toBeUndefined();
+  });
+
+  it('fails for a rejection that the operator can fix', async () => {
+    const smtpUrl = await startRejectingServer('5.7.1 Relay access denied');
+
+    await expect(createMailer(smtpUrl).sendMessage(MESSAGE)).rejects.toThrow(
+      'responseCode 550'
+    );
   });
 
   it('reports a failure by its codes alone', async () => {
