@@ -6,6 +6,8 @@ import type { Database } from './database.js';
 export interface JobType<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
+  /** For work queued in bulk: it starts only when no other job of its group is due. */
+  isLowPriority?: boolean;
 }
 
 interface JobOptions {
@@ -26,6 +28,7 @@ export async function enqueueJob<Payload>(
       ${jobType.name},
       ${JSON.stringify(payload)}::json,
       run_at => ${options.runAt ?? null},
-      job_key => ${options.jobKey ?? null}
+      job_key => ${options.jobKey ?? null},
+      priority => ${jobType.isLowPriority ? 1 : 0}
     )`.execute(database);
 }

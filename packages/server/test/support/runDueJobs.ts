@@ -28,7 +28,7 @@ async function findDueJob({ database, clock }: AppContext, runIds: number[]) {
     join graphile_worker._private_tasks tasks on tasks.id = jobs.task_id
     where (run_at = updated_at or run_at <= ${clock.getCurrentTime()})
       and jobs.id <> all(${runIds}::bigint[])
-    order by jobs.id
+    order by jobs.priority, jobs.id
     limit 1`.execute(database);
   return rows[0];
 }

@@ -8,6 +8,8 @@ import type { ServiceContext } from '../context.js';
 export const SEND_MAIL_JOB = {
   name: 'send_mail',
   payloadSchema: z.object({ mailId: z.uuid() }),
+  // A price notice to every subscriber must not delay a sign-in link.
+  isLowPriority: true,
 };
 
 export async function queueMail(

@@ -15,6 +15,8 @@ import { isRenewalDue } from './subscriptionRules.js';
 export const PROCESS_SUBSCRIPTION_JOB = {
   name: 'process_subscription',
   payloadSchema: z.object({ subscriptionId: z.uuid() }),
+  // Each renewal order is charged before more are made, so none expires in the queue.
+  isLowPriority: true,
 };
 
 const HAS_CATALOGUE_CHANGE = sql<boolean>`auto_renew and (
