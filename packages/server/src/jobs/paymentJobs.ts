@@ -1,4 +1,8 @@
-import { deleteOldCardSetups } from '../services/cards/cardSetups.js';
+import {
+  DELETE_CARD_SETUP_JOB,
+  deleteCardSetup,
+  enqueueOldCardSetups,
+} from '../services/cards/cardSetupExpiry.js';
 import {
   retryGatewayDeletions,
   SEND_GATEWAY_DELETION_JOB,
@@ -15,10 +19,6 @@ import {
   SEND_REFUND_JOB,
   sendRefund,
 } from '../services/orders/refundDelivery.js';
-import {
-  SEND_RECEIPT_JOB,
-  sendReceiptMail,
-} from '../services/receipts/receipts.js';
 import {
   enqueueDueSubscriptions,
   PROCESS_SUBSCRIPTION_JOB,
@@ -38,6 +38,7 @@ export const paymentJobs = [
   defineJob(SEND_REFUND_JOB, sendRefund),
   defineJob(SEND_GATEWAY_DELETION_JOB, sendGatewayDeletion),
   defineJob(PROCESS_SUBSCRIPTION_JOB, processSubscription),
+  defineJob(DELETE_CARD_SETUP_JOB, deleteCardSetup),
   defineScheduledJob('reconcile_orders', EVERY_MINUTE, enqueueDueOrderChecks),
   defineScheduledJob('retry_refunds', EVERY_HOUR, retryPendingRefunds),
   defineScheduledJob(
@@ -50,8 +51,9 @@ export const paymentJobs = [
     EVERY_HOUR,
     enqueueDueSubscriptions
   ),
-  defineScheduledJob('delete_old_card_setups', EVERY_HOUR, deleteOldCardSetups),
+  defineScheduledJob(
+    'delete_old_card_setups',
+    EVERY_HOUR,
+    enqueueOldCardSetups
+  ),
 ];
-
-/** These wait on SMTP, so they run with the other mail jobs. */
-export const receiptJobs = [defineJob(SEND_RECEIPT_JOB, sendReceiptMail)];

@@ -11,6 +11,23 @@ async function unlockStaleJobs({ database }: AppContext): Promise<void> {
     ))`.execute(database);
 }
 
+/**
+ * graphile-worker keeps a job that has no attempt left, such as one that was
+ * replaced while running, and the metrics would count it as failing for ever.
+ */
+async function deleteExhaustedJobs({ database }: AppContext): Promise<void> {
+  await sql`
+    select graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where attempts >= max_attempts and locked_at is null
+    ))`.execute(database);
+}
+
 export const queueJobs = [
   defineScheduledJob('unlock_stale_jobs', EVERY_MINUTE, unlockStaleJobs),
+  defineScheduledJob(
+    'delete_exhausted_jobs',
+    EVERY_MINUTE,
+    deleteExhaustedJobs
+  ),
 ];

@@ -6,17 +6,18 @@ import { createWorkerLogger } from '../db/workerLogger.js';
 import { accountJobs } from './accountJobs.js';
 import { bikeJobs } from './bikeJobs.js';
 import type { Job } from './defineJob.js';
+import { mailJobs } from './mailJobs.js';
 import { parkingJobs } from './parkingJobs.js';
-import { paymentJobs, receiptJobs } from './paymentJobs.js';
+import { paymentJobs } from './paymentJobs.js';
 import { queueJobs } from './queueJobs.js';
 
 // Each group has its own runner, so a stalled SMTP server, gateway or bike
 // operator occupies only the workers of its group.
 export const JOB_GROUPS: Job[][] = [
-  [...accountJobs, ...receiptJobs],
+  mailJobs,
   paymentJobs,
   bikeJobs,
-  [...parkingJobs, ...queueJobs],
+  [...accountJobs, ...parkingJobs, ...queueJobs],
 ];
 
 const CONCURRENCY_PER_GROUP = 8;

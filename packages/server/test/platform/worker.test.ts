@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { startWorker } from '../../src/jobs/worker.js';
+import { queueMail } from '../../src/services/mail/mailQueue.js';
+import { enqueueOrderCheck } from '../../src/services/orders/reconciliation.js';
 import { it } from '../support/fixtures.js';
 import { createUnconfirmedRider } from '../support/riders.js';
 
@@ -11,12 +14,9 @@ async function lockQueuedJobs(server, lockAge) {
   `.execute(server.database);
 }
 
-async function listLockOwners(server) {
-  const { rows } =
-    await sql`select locked_by from graphile_worker.jobs`.execute(
-      server.database
-    );
-  return rows.map(row => row.lockedBy);
+async function listJobs({ database }) {
+  const query = sql`select locked_by, attempts from graphile_worker.jobs`;
+  return (await query.execute(database)).rows;
 }
 
 describe('job worker', () => {
@@ -30,6 +30,22 @@ describe('job worker', () => {
       .toHaveLength(1);
     await worker.stopWorker();
   });
+
+  it('sends a sign-in link ahead of queued notices', async ({
+    server,
+    rider,
+  }) => {
+    const notice = { language: 'en', subject: 'New prices', paragraphs: [] };
+    await queueMail(server.database, rider, notice);
+    await server.guest.post('/auth/link', { email: rider.email });
+
+    await server.runDueJobs();
+
+    expect(server.mailer.messages).toMatchObject([
+      { subject: 'Sign in to Drumo' },
+      { subject: 'New prices' },
+    ]);
+  });
 });
 
 describe('unlock_stale_jobs', () => {
@@ -39,7 +55,7 @@ describe('unlock_stale_jobs', () => {
 
     await server.runScheduledJob('unlock_stale_jobs');
 
-    expect(await listLockOwners(server)).toEqual([null]);
+    expect(await listJobs(server)).toMatchObject([{ lockedBy: null }]);
   });
 
   it('leaves a running job locked', async ({ server }) => {
@@ -48,6 +64,24 @@ describe('unlock_stale_jobs', () => {
 
     await server.runScheduledJob('unlock_stale_jobs');
 
-    expect(await listLockOwners(server)).toEqual(['killed-replica']);
+    expect(await listJobs(server)).toMatchObject([
+      { lockedBy: 'killed-replica' },
+    ]);
+  });
+});
+
+describe('delete_exhausted_jobs', () => {
+  it('keeps only the replacement of a job that was queued again while running', async ({
+    server,
+  }) => {
+    const orderId = randomUUID();
+    await enqueueOrderCheck(server.database, orderId);
+    await lockQueuedJobs(server, '3 minutes');
+    await enqueueOrderCheck(server.database, orderId);
+    await server.runScheduledJob('unlock_stale_jobs');
+
+    await server.runScheduledJob('delete_exhausted_jobs');
+
+    expect(await listJobs(server)).toMatchObject([{ attempts: 0 }]);
   });
 });

@@ -64,8 +64,24 @@ describe('a card setup', () => {
     server.clock.advanceTime(2 * HOUR_MS);
 
     await server.runScheduledJob('delete_old_card_setups');
+    await server.runDueJobs();
 
     expect(await listItems(rider, '/payment-methods')).toHaveLength(1);
+  });
+
+  it('is deleted after an hour, as soon as the gateway answers', async ({
+    server,
+    rider,
+    setup,
+  }) => {
+    server.clock.advanceTime(2 * HOUR_MS);
+    server.paymentGateway.setMode('lose_requests');
+    await server.runScheduledJob('delete_old_card_setups');
+
+    server.paymentGateway.setMode('normal');
+    await server.runDueJobs();
+
+    expect((await rider.get(`/card-setups/${setup.id}`)).statusCode).toBe(404);
   });
 
   it('reports a refused card', async ({ server, rider, setup }) => {

@@ -8,7 +8,6 @@ import {
   NotFoundError,
   UnavailableError,
 } from '../../errors/ApiError.js';
-import { addMilliseconds, HOUR_MS } from '../../helpers/time.js';
 import type { CardSetupRequest } from '../../integrations/payments/PaymentGateway.js';
 import { generateProviderRef } from '../../integrations/payments/providerRefs.js';
 import type { PaymentContext } from '../orders/OrderFulfilment.js';
@@ -23,7 +22,6 @@ import {
 import { ensureCustomerRef, saveCard } from './saveCard.js';
 
 const MAX_CARD_COUNT = 10;
-const SETUP_LIFETIME_MS = HOUR_MS;
 
 function describeCardSetup(config: Config, setup: CardSetupRow) {
   const { id, status, paymentMethodId, failureReason } = setup;
@@ -137,31 +135,4 @@ export async function pollCardSetup(
     }
   );
   return describeCardSetup(context.config, current);
-}
-
-/** The last check saves a card whose webhook was lost after the app had closed. */
-export async function deleteOldCardSetups(
-  context: PaymentContext
-): Promise<void> {
-  const { database, clock } = context;
-  const cutoff = addMilliseconds(clock.getCurrentTime(), -SETUP_LIFETIME_MS);
-  const setups = await database
-    .selectFrom('cardSetups')
-    .selectAll()
-    .where('createdAt', '<', cutoff)
-    .execute();
-  for (const setup of setups) {
-    try {
-      await syncCardSetup(context, setup);
-      await database
-        .deleteFrom('cardSetups')
-        .where('id', '=', setup.id)
-        .execute();
-    } catch (error) {
-      context.logger.warn(
-        { err: error },
-        `Card setup ${setup.id} is kept for the next run`
-      );
-    }
-  }
 }
