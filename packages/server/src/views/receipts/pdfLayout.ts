@@ -1,18 +1,24 @@
 // An A4 page of rows and cells. Positions and sizes are in points.
+import { openSync, type Font } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { FONT_FILES } from '../fontFiles.js';
 
 const PAGE_MARGIN = 56;
 export const CONTENT_WIDTH = 483;
 
+// Opened once: given a path, PDFKit decodes Inter's large kerning and ligature
+// tables again for each document, on the event loop.
+const REGULAR_FONT = openSync(FONT_FILES.regular) as Font;
+const BOLD_FONT = openSync(FONT_FILES.bold) as Font;
+
 const TEXT_STYLES = {
-  brand: { font: FONT_FILES.bold, size: 26, color: '#0761e0' },
-  title: { font: FONT_FILES.bold, size: 26, color: '#1c1c1c' },
-  total: { font: FONT_FILES.bold, size: 14, color: '#1c1c1c' },
-  strong: { font: FONT_FILES.bold, size: 11, color: '#1c1c1c' },
-  body: { font: FONT_FILES.regular, size: 11, color: '#1c1c1c' },
-  secondary: { font: FONT_FILES.regular, size: 10, color: '#66666b' },
-  section: { font: FONT_FILES.bold, size: 8.5, color: '#66666b' },
+  brand: { font: BOLD_FONT, size: 26, color: '#0761e0' },
+  title: { font: BOLD_FONT, size: 26, color: '#1c1c1c' },
+  total: { font: BOLD_FONT, size: 14, color: '#1c1c1c' },
+  strong: { font: BOLD_FONT, size: 11, color: '#1c1c1c' },
+  body: { font: REGULAR_FONT, size: 11, color: '#1c1c1c' },
+  secondary: { font: REGULAR_FONT, size: 10, color: '#66666b' },
+  section: { font: BOLD_FONT, size: 8.5, color: '#66666b' },
 };
 
 type TextStyle = keyof typeof TEXT_STYLES;
@@ -30,7 +36,6 @@ export function createPdfDocument(title: string, language: string) {
   return new PDFDocument({
     size: 'A4',
     margin: PAGE_MARGIN,
-    font: FONT_FILES.regular,
     lang: language,
     info: { Title: title },
   });
