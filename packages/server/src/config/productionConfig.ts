@@ -1,5 +1,4 @@
 // Production adds the payment switch's settings and refuses to serve cleartext.
-import type { z } from 'zod';
 import { configSchema } from './config.js';
 import { hyperswitchConfigSchema } from './hyperswitchConfig.js';
 
@@ -19,5 +18,3 @@ export const productionConfigSchema = configSchema
         'set it with TLS_KEY_FILE, or declare the TLS proxy in TLS_PROXY_ADDRESSES',
     }
   );
-
-export type ProductionConfig = z.infer<typeof productionConfigSchema>;

@@ -17,7 +17,7 @@ declare module 'fastify' {
   }
 }
 
-export function getBearerToken(request: FastifyRequest): string | undefined {
+function getBearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 

@@ -24,5 +24,3 @@ export function createHttpClient(
     delete: createSender('DELETE'),
   };
 }
-
-export type HttpClient = ReturnType<typeof createHttpClient>;

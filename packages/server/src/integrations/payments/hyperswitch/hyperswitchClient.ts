@@ -22,7 +22,7 @@ const errorCodeSchema = z.union([
 ]);
 
 /** A 4xx response. */
-export class HyperswitchRefusal extends GatewayUnavailableError {
+class HyperswitchRefusal extends GatewayUnavailableError {
   constructor(
     readonly status: number,
     readonly code: string
