@@ -1,6 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { SECOND_MS } from '../../helpers/time';
-import { PAYMENT_QUERY_META } from '../../hooks/paymentQueries';
+import {
+  hasRefetchFailed,
+  PAYMENT_QUERY_META,
+} from '../../hooks/paymentQueries';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import { useServices } from '../../hooks/useServices';
 import type { ParkingSession } from '../../services/generated';
@@ -9,7 +12,7 @@ import { hasRecentlyExpired } from './sessionTime';
 
 export const SESSIONS_QUERY_KEY = ['parking', 'sessions'];
 
-const PENDING_POLL_INTERVAL_MS = 3 * SECOND_MS;
+const POLL_INTERVAL_MS = 3 * SECOND_MS;
 
 /** The server omits an expired session, which the screen still announces. */
 function listExpiredSessions(
@@ -41,9 +44,11 @@ export function useSessionSync() {
     },
     enabled: useIsSignedIn(),
     meta: PAYMENT_QUERY_META,
+    // A failed refetch may have been the one that follows a payment.
     refetchInterval: ({ state }) =>
-      state.data?.some(session => session.pendingOrderId)
-        ? PENDING_POLL_INTERVAL_MS
+      state.data?.some(session => session.pendingOrderId) ||
+      hasRefetchFailed(state)
+        ? POLL_INTERVAL_MS
         : false,
   });
 }

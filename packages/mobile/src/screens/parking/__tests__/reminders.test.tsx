@@ -8,6 +8,7 @@ import {
   serveParkingSessions,
 } from '../../../../test/parkingFixtures';
 import { renderApp } from '../../../../test/renderApp';
+import { setAppState } from '../../../../test/setAppState';
 import { pressButton } from '../../../../test/userActions';
 import type { ParkingSession } from '../../../services/generated';
 
@@ -71,6 +72,35 @@ it('moves the reminder on an extension', async () => {
   );
 });
 
+it('moves the reminder for an extension that is confirmed in the background', async () => {
+  const app = await renderScheduledReminder();
+  setAppState('background');
+
+  await replaceSessions(
+    app,
+    createParkingSession({ endAt: '2027-01-11T08:43:00.000Z' })
+  );
+
+  await waitFor(() =>
+    expect(listReminderTimes(app)).toEqual(['2027-01-11T08:33:00.000Z'])
+  );
+});
+
+it('moves the reminder although the refetch after an extension fails', async () => {
+  const app = await renderScheduledReminder();
+  api.setHandler('GET /parking/sessions', () => 'disconnect');
+  await act(() => app.queryClient.invalidateQueries());
+
+  serveParkingSessions(
+    api,
+    createParkingSession({ endAt: '2027-01-11T08:43:00.000Z' })
+  );
+
+  await waitFor(() =>
+    expect(listReminderTimes(app)).toEqual(['2027-01-11T08:33:00.000Z'])
+  );
+});
+
 it('removes the reminder of a stopped session', async () => {
   const app = await renderScheduledReminder();
 
@@ -115,6 +145,16 @@ it('links to the settings when notifications are blocked', async () => {
   await pressButton(/No reminder/);
 
   expect(app.device.links.openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('schedules the reminder on return from the settings', async () => {
+  const app = await renderSession({ notificationPermission: 'blocked' });
+  await screen.findByText(/No reminder/);
+  await app.updatePhone({ notificationPermission: 'granted' });
+
+  setAppState('active');
+
+  expect(await screen.findByText('Reminder at 10:03')).toBeOnTheScreen();
 });
 
 it('links to the exact-alarm setting when the reminder may be late', async () => {

@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useServices } from '../../../hooks/useServices';
 import { describeSession } from '../describeSession';
 import { getReminderTimeMs, isRunning } from '../sessionTime';
@@ -26,19 +26,33 @@ function useNotificationRequest(hasActiveSession: boolean): boolean {
   return hasRequested;
 }
 
+/** Counts returns to the foreground. Leaving it must not interrupt a sync. */
+function useResumeCount(): number {
+  const [resumeCount, setResumeCount] = useState(0);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') setResumeCount(count => count + 1);
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return resumeCount;
+}
+
 /** Syncs at launch, on each change of session or language, and on return from the settings. */
 export function useReminderSync(): void {
   const { t } = useTranslation();
   const { device, stores, clock } = useServices();
   const formatters = useFormatters();
-  const isForeground = useIsForeground();
+  const resumeCount = useResumeCount();
   const sessions = useAppStore('parking', state => state.sessions);
   const hasRequested = useNotificationRequest(
     sessions.some(session => session.status === 'active')
   );
 
   useEffect(() => {
-    if (!hasRequested || !isForeground) return;
+    if (!hasRequested) return;
     const nowMs = clock.getNowMs();
     const wallTimeMs = device.clock.getWallTimeMs();
     const reminders = sessions
@@ -64,7 +78,7 @@ export function useReminderSync(): void {
   }, [
     sessions,
     hasRequested,
-    isForeground,
+    resumeCount,
     t,
     formatters,
     device,
