@@ -1,30 +1,18 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { formatPlate } from '../../helpers/plates';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
+import { useOrderCancellation } from '../../hooks/useOrderCancellation';
 import type { ParkingSession } from '../../services/generated';
-import { cancelOrder } from '../../services/orders';
 import { hasRecentlyExpired } from './sessionTime';
-import { SESSIONS_QUERY_KEY } from './useSessionSync';
 import { useStoredSessions } from './useStoredSessions';
 
 function PendingPaymentBanner({ session }: { session: ParkingSession }) {
   const { t } = useTranslation();
-  const { api } = useServices();
-  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const { showErrorToast } = useToast();
-  const cancellation = useMutation({
-    mutationFn: (orderId: string) => cancelOrder(api, orderId),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: SESSIONS_QUERY_KEY }),
-    onError: showErrorToast,
-  });
+  const cancellation = useOrderCancellation();
 
   const { pendingOrderId, plate, status } = session;
   if (!pendingOrderId) return null;

@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components';
 import { SelectedCardRow } from '../../../components/payment/SelectedCardRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useIsSignedIn } from '../../../hooks/useIsSignedIn';
 import type { ParkingFormState } from './useParkingForm';
-
-/** In points at the default text size. The payment sheet always shows the card. */
-const MIN_SCREEN_HEIGHT_FOR_CARD = 700;
 
 /** The form's one button, which always names the next step. */
 export function FormAction({ form }: { form: ParkingFormState }) {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
   const isOnline = useIsOnline();
-  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const price = useFormatters().formatMoney(form.quote.amountMinor);
   const { zone, vehicle, submitForm } = form;
 
@@ -57,9 +54,7 @@ export function FormAction({ form }: { form: ParkingFormState }) {
   }
   return (
     <>
-      {height / fontScale >= MIN_SCREEN_HEIGHT_FOR_CARD && (
-        <SelectedCardRow payment={form.payment} />
-      )}
+      {!isShortScreen && <SelectedCardRow payment={form.payment} />}
       <Button
         label={t('parking.form.continue', { price })}
         isDisabled={!isOnline}

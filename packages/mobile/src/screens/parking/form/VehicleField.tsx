@@ -1,10 +1,9 @@
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Icon,
+  Chevron,
   IconTile,
   ListCard,
   ListRow,
@@ -62,14 +61,7 @@ export function VehicleField({
         aria-label={t('parking.vehicle.changeLabel', {
           plate: formatPlate(selectedVehicle.plate),
         })}
-        trailing={
-          <Icon
-            icon={CaretRightIcon}
-            size={16}
-            color="textSecondary"
-            weight="bold"
-          />
-        }
+        trailing={<Chevron />}
         onPress={() => setIsChoosing(true)}
       />
       <Sheet

@@ -1,16 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, IconTile, Text } from '../../../components';
 import { CardHeading } from '../../../components/lists/CardHeading';
 import { formatQuantity } from '../../../helpers/orderLines';
-import { refreshPaymentQueries } from '../../../hooks/paymentQueries';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useServices } from '../../../hooks/useServices';
-import { useToast } from '../../../hooks/useToast';
-import { cancelOrder } from '../../../services/orders';
+import { useOrderCancellation } from '../../../hooks/useOrderCancellation';
 import { spacing } from '../../../theme';
 import type { TicketGroup } from '../ticketGroups';
 
@@ -19,15 +15,9 @@ export function PendingTicketCard({
   quantity,
 }: TicketGroup) {
   const { t } = useTranslation();
-  const { api, queryClient } = useServices();
   const { formatMoney, getLocalizedText } = useFormatters();
-  const { showErrorToast } = useToast();
   const isOnline = useIsOnline();
-  const cancellation = useMutation({
-    mutationFn: () => cancelOrder(api, ticket.orderId),
-    onSuccess: () => refreshPaymentQueries(queryClient),
-    onError: showErrorToast,
-  });
+  const cancellation = useOrderCancellation();
 
   return (
     <Card style={styles.card}>
@@ -46,7 +36,7 @@ export function PendingTicketCard({
         label={t('wallet.payment.cancel')}
         isLoading={cancellation.isPending}
         isDisabled={!isOnline}
-        onPress={() => cancellation.mutate()}
+        onPress={() => cancellation.mutate(ticket.orderId)}
       />
     </Card>
   );

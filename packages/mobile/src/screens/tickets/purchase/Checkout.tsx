@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
 import { SelectedCardRow } from '../../../components/payment/SelectedCardRow';
 import { usePayment } from '../../../components/payment/usePayment';
 import { formatQuantity } from '../../../helpers/orderLines';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useServices } from '../../../hooks/useServices';
 import type { Product } from '../../../services/generated';
 import { createOrder } from '../../../services/orders';
@@ -10,9 +10,6 @@ import { useShowPurchase } from '../useShowPurchase';
 import { BuyButton } from './BuyButton';
 import { ProductPaymentSheet } from './ProductPaymentSheet';
 import { QuantityRow } from './QuantityRow';
-
-/** The height, in points at the default text size, that the full footer needs. */
-const MIN_FULL_FOOTER_HEIGHT = 700;
 
 interface CheckoutProps {
   product: Product;
@@ -27,9 +24,8 @@ export function Checkout({
 }: CheckoutProps) {
   const { api } = useServices();
   const { getLocalizedText } = useFormatters();
-  const { height, fontScale } = useWindowDimensions();
   const showPurchase = useShowPurchase();
-  const isCompact = height / fontScale < MIN_FULL_FOOTER_HEIGHT;
+  const isCompact = useIsShortScreen();
   const isSubscription = product.kind === 'subscription';
 
   const payment = usePayment({
