@@ -2,6 +2,7 @@ import type { AppContext } from '../appContext.js';
 import { registerAccountRoutes } from './account/index.js';
 import type { Api } from './Api.js';
 import { registerBikeRoutes } from './bikes/index.js';
+import { registerFontRoutes } from './fonts.js';
 import { registerGeocodingRoutes } from './geocoding/index.js';
 import { registerHealthRoutes } from './health.js';
 import { registerJourneyRoutes } from './journeys/index.js';
@@ -11,6 +12,7 @@ import { registerTransitRoutes } from './transit/index.js';
 
 export function registerRoutes(api: Api, context: AppContext): void {
   registerHealthRoutes(api, context);
+  registerFontRoutes(api);
   registerAccountRoutes(api, context);
   registerSalesRoutes(api, context);
   registerTransitRoutes(api, context);

@@ -26,7 +26,6 @@ body {
   font: 16px/22px Inter, system-ui, -apple-system, Roboto, sans-serif;
 }
 main { max-width: 460px; margin: 0 auto; padding: 20px; }
-.mark { display: block; margin: 36px 0 24px; }
 h1 { margin: 0 0 12px; font-size: 30px; line-height: 36px; letter-spacing: -0.5px; }
 h2 {
   margin: 24px 0 8px; color: var(--text-secondary); font-size: 12px;
@@ -42,6 +41,7 @@ input, select {
   border: 1px solid var(--border); border-radius: 12px;
   background: var(--surface); color: var(--text); font: inherit; font-size: 16px;
 }
+input[aria-invalid='true'] { border-color: var(--danger); }
 input:focus { outline: 2px solid var(--accent); outline-offset: -1px; }
 .button {
   display: flex; width: 100%; min-height: 54px; margin: 16px 0; padding: 8px 16px;
@@ -52,9 +52,10 @@ input:focus { outline: 2px solid var(--accent); outline-offset: -1px; }
 .button:active { opacity: 0.7; }
 .button.secondary { background: var(--surface-muted); color: var(--text); }
 .button.danger { background: #c9251b; }
-.notice {
-  margin-bottom: 16px; padding: 12px 16px; border-radius: 14px;
-  background: var(--warning-soft); color: var(--warning);
-}
 .error { margin: 6px 0 0; color: var(--danger); font-size: 14px; }
+</style>`);
+
+export const FONT_STYLES = new Html(`<style>
+@font-face { font-family: Inter; font-weight: 400; font-display: swap; src: url(/fonts/regular); }
+@font-face { font-family: Inter; font-weight: 600; font-display: swap; src: url(/fonts/bold); }
 </style>`);

@@ -68,6 +68,12 @@ describe('the deletion link', () => {
     expect(response.body).toContain('until 11 January 2027 at 10:00');
   });
 
+  it('offers a new link when its token is missing', async ({ server }) => {
+    const response = await server.guest.get('/delete-data/confirm?language=en');
+
+    expect(response.body).toContain('Ask for a new one');
+  });
+
   it('works once', async ({ server, rider }) => {
     const link = await requestLink(server, rider);
     await submitForm(server, link);

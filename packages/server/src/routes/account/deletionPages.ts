@@ -15,9 +15,9 @@ import {
 } from '../../services/deletion/deletionRequests.js';
 import {
   renderAcceptedPage,
+  renderLinkStatusPage,
   renderRequestPage,
   renderReviewPage,
-  renderSentPage,
   type DeletionPageOptions,
 } from '../../views/pages/deletionPages.js';
 import { HTML_CONTENT_TYPE } from '../../views/renderPage.js';
@@ -66,7 +66,7 @@ async function submitAddress(
   }
   try {
     await requestEmailLink(context, address.data, 'delete_data');
-    return { status: 202, page: renderSentPage(options) };
+    return { status: 202, page: renderLinkStatusPage(options, 'sent') };
   } catch (error) {
     if (!hasErrorCode(error, 'too_many_attempts')) throw error;
     return {
@@ -87,10 +87,7 @@ async function reviewRequest(
     return { status, page: renderReviewPage(options, deletionStatus) };
   } catch (error) {
     if (!hasErrorCode(error, 'invalid_link')) throw error;
-    return {
-      status: 400,
-      page: renderRequestPage(options, { error: 'invalid_link' }),
-    };
+    return { status: 400, page: renderLinkStatusPage(options, 'expired') };
   }
 }
 

@@ -9,7 +9,8 @@ import { languageSchema } from '../commonSchemas.js';
 import { tokenSchema } from './schemas.js';
 
 export const linkQuerySchema = z.object({
-  token: tokenSchema,
+  // A truncated link is then refused in the rider's words, as an expired one is.
+  token: tokenSchema.catch(''),
   language: languageSchema.catch('ro'),
 });
 

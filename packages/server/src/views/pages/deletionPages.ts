@@ -1,9 +1,9 @@
 import type { Language } from '../../config/language.js';
 import { formatDate, formatDateTime, formatMoney } from '../formatters.js';
 import { html, type Html } from '../html.js';
-import { DRUMO_MARK, renderPage } from '../renderPage.js';
 import type { DeletionBlocker, DeletionStatus } from './DeletionStatus.js';
 import { DELETION_TEXTS, type DeletionFormError } from './deletionTexts.js';
+import { renderBrowserPage } from './renderBrowserPage.js';
 
 export interface DeletionPageOptions {
   language: Language;
@@ -12,29 +12,38 @@ export interface DeletionPageOptions {
   formUrl: string;
 }
 
-function renderLayout(language: Language, title: string, content: Html) {
-  const body = html`${DRUMO_MARK}
-    <h1>${title}</h1>
-    ${content}`;
-  return renderPage({ language, title, body });
-}
+const LANGUAGE_NAMES = { ro: 'Română', en: 'English' };
 
 function renderDataLists(language: Language): Html {
   const text = DELETION_TEXTS[language];
   return html`<h2>${text.erasedHeading}</h2>
-    <ul>
+    <ul class="rows">
       ${text.erasedItems.map(item => html`<li>${item}</li>`)}
     </ul>
     <h2>${text.keptHeading}</h2>
-    <ul>
+    <ul class="rows">
       <li>${text.keptItem}</li>
     </ul>`;
 }
 
+function renderLanguageLinks({ language, formUrl }: DeletionPageOptions): Html {
+  const links = Object.entries(LANGUAGE_NAMES).map(
+    ([code, name]) =>
+      html`<a
+        href="${formUrl}?language=${code}"
+        lang="${code}"
+        aria-current="${String(code === language)}"
+        >${name}</a
+      >`
+  );
+  return html`<nav>${links}</nav>`;
+}
+
 export function renderRequestPage(
-  { language, formUrl }: DeletionPageOptions,
+  options: DeletionPageOptions,
   { email, error }: { email?: string; error?: DeletionFormError } = {}
 ): string {
+  const { language, formUrl } = options;
   const text = DELETION_TEXTS[language];
   const content = html`<p>${text.lead}</p>
     <form method="post" action="${formUrl}?language=${language}">
@@ -45,23 +54,28 @@ export function renderRequestPage(
           type="email"
           autocomplete="email"
           value="${email}"
+          aria-invalid="${String(error !== undefined)}"
           required
         />
       </label>
       ${error && html`<p class="error" role="alert">${text.errors[error]}</p>`}
       <button class="button">${text.sendLink}</button>
     </form>
-    ${renderDataLists(language)}
-    <p>
-      <a href="${formUrl}?language=ro" lang="ro">Română</a> ·
-      <a href="${formUrl}?language=en" lang="en">English</a>
-    </p>`;
-  return renderLayout(language, text.title, content);
+    ${renderDataLists(language)} ${renderLanguageLinks(options)}`;
+  return renderBrowserPage(language, text.title, content);
 }
 
-export function renderSentPage({ language }: DeletionPageOptions): string {
-  const text = DELETION_TEXTS[language];
-  return renderLayout(language, text.sentTitle, html`<p>${text.sentLead}</p>`);
+/** States what became of the link, and leads back to the request form. */
+export function renderLinkStatusPage(
+  { language, formUrl }: DeletionPageOptions,
+  linkStatus: 'sent' | 'expired'
+): string {
+  const { title, lead, action } = DELETION_TEXTS[language].link[linkStatus];
+  const content = html`<p>${lead}</p>
+    <a class="button secondary" href="${formUrl}?language=${language}">
+      ${action}
+    </a>`;
+  return renderBrowserPage(language, title, content);
 }
 
 function renderBlocker(
@@ -73,7 +87,10 @@ function renderBlocker(
   const endText = endsAt
     ? text.formatEndTime(formatDateTime(endsAt, language, timeZone))
     : text.untilDocked;
-  return html`<li><strong>${name} ${plate}</strong> ${endText}</li>`;
+  return html`<li>
+    <strong>${plate ? `${name} · ${plate}` : name}</strong>
+    <p class="hint">${endText}</p>
+  </li>`;
 }
 
 function renderConfirmation(
@@ -86,11 +103,23 @@ function renderConfirmation(
     unpaidRide &&
       text.formatUnpaidRide(formatMoney(unpaidRide.amountMinor, language)),
   ];
-  return html`${notices.map(notice => notice && html`<div class="notice">${notice}</div>`)}
+  return html`<p>${text.confirmationLead}</p>
+    ${notices.map(notice => notice && html`<div class="notice">${notice}</div>`)}
     ${renderDataLists(language)}
     <form method="post">
       <button class="button danger">${text.title}</button>
     </form>`;
+}
+
+function renderRefusal(
+  options: DeletionPageOptions,
+  blockers: DeletionBlocker[]
+): Html {
+  const text = DELETION_TEXTS[options.language];
+  return html`<div class="notice" role="alert">${text.blockedLead}</div>
+    <ul class="rows">
+      ${blockers.map(blocker => renderBlocker(options, blocker))}
+    </ul>`;
 }
 
 export function renderReviewPage(
@@ -98,15 +127,11 @@ export function renderReviewPage(
   status: DeletionStatus
 ): string {
   const { language } = options;
-  const text = DELETION_TEXTS[language];
   const content =
     status.blockers.length > 0
-      ? html`<div class="notice" role="alert">${text.blockedLead}</div>
-          <ul>
-            ${status.blockers.map(blocker => renderBlocker(options, blocker))}
-          </ul>`
+      ? renderRefusal(options, status.blockers)
       : renderConfirmation(language, status);
-  return renderLayout(language, text.title, content);
+  return renderBrowserPage(language, DELETION_TEXTS[language].title, content);
 }
 
 export function renderAcceptedPage(
@@ -117,5 +142,5 @@ export function renderAcceptedPage(
   const lead = text.formatAcceptedLead(
     formatDate(erasureAt, language, timeZone)
   );
-  return renderLayout(language, text.acceptedTitle, html`<p>${lead}</p>`);
+  return renderBrowserPage(language, text.acceptedTitle, html`<p>${lead}</p>`);
 }

@@ -5,9 +5,20 @@ const en = {
   lead: "Enter your account's address. We'll e-mail you a link to confirm.",
   emailLabel: 'E-mail',
   sendLink: 'E-mail me the link',
-  sentTitle: 'Check your inbox',
-  sentLead:
-    'If that address has a Drumo account, we sent it a link. The link works for 15 minutes.',
+  link: {
+    sent: {
+      title: 'Check your inbox',
+      lead: 'If that address has a Drumo account, we sent it a link. The link works for 15 minutes.',
+      action: 'Use another address',
+    },
+    expired: {
+      title: 'That link has expired',
+      lead: 'A link works once, for 15 minutes.',
+      action: 'Ask for a new one',
+    },
+  },
+  confirmationLead:
+    "You'll be signed out on every device. Until your data is erased, you can sign in and withdraw the request.",
   erasedHeading: 'Erased within 30 days',
   erasedItems: [
     'Name, e-mail and phone',
@@ -36,8 +47,6 @@ const en = {
     `We will erase your data on ${date}. To withdraw the request, sign in to the app before then.`,
   errors: {
     invalid_email: 'Enter an address such as ana@example.com.',
-    invalid_link:
-      'That link has expired or was already used. Ask for a new one.',
     too_many_attempts:
       'Too many requests for this address. Try again in 15 minutes.',
   },
@@ -48,9 +57,20 @@ const ro: typeof en = {
   lead: 'Scrie adresa contului tău. Îți trimitem pe e-mail un link de confirmare.',
   emailLabel: 'E-mail',
   sendLink: 'Trimite-mi linkul',
-  sentTitle: 'Verifică-ți e-mailul',
-  sentLead:
-    'Dacă adresa are un cont Drumo, i-am trimis un link. Linkul este valabil 15 minute.',
+  link: {
+    sent: {
+      title: 'Verifică mesajele',
+      lead: 'Dacă adresa are un cont Drumo, am trimis acolo un link valabil 15 minute.',
+      action: 'Folosește altă adresă',
+    },
+    expired: {
+      title: 'Linkul a expirat',
+      lead: 'Un link poate fi folosit o singură dată, în 15 minute.',
+      action: 'Cere unul nou',
+    },
+  },
+  confirmationLead:
+    'Vei ieși din cont pe toate dispozitivele. Până la ștergere, poți intra în cont ca să retragi cererea.',
   erasedHeading: 'Se șterg în cel mult 30 de zile',
   erasedItems: [
     'Numele, adresa de e-mail și telefonul',
@@ -79,7 +99,6 @@ const ro: typeof en = {
     `Îți ștergem datele pe ${date}. Ca să retragi cererea, intră în cont din aplicație până atunci.`,
   errors: {
     invalid_email: 'Scrie o adresă de forma ana@example.com.',
-    invalid_link: 'Linkul a expirat sau a fost deja folosit. Cere unul nou.',
     too_many_attempts:
       'Prea multe cereri pentru această adresă. Încearcă din nou peste 15 minute.',
   },

@@ -1,6 +1,6 @@
 import type { Language } from '../../config/language.js';
 import { html } from '../html.js';
-import { DRUMO_MARK, renderPage } from '../renderPage.js';
+import { renderBrowserPage } from './renderBrowserPage.js';
 
 const TEXTS = {
   en: {
@@ -8,7 +8,7 @@ const TEXTS = {
     confirm_email: 'Confirm your address',
     lead: 'One more tap: continue in the app.',
     action: 'Open Drumo',
-    hint: 'Nothing happens? Open this e-mail on the phone where Drumo is installed.',
+    hint: 'Nothing happens? Open our e-mail on the phone where Drumo is installed.',
   },
   ro: {
     sign_in: 'Intră în contul Drumo',
@@ -25,13 +25,8 @@ export function renderOpenAppPage(
   appUrl: string
 ): string {
   const text = TEXTS[language];
-  return renderPage({
-    language,
-    title: text[purpose],
-    body: html`${DRUMO_MARK}
-      <h1>${text[purpose]}</h1>
-      <p>${text.lead}</p>
-      <a class="button" href="${appUrl}">${text.action}</a>
-      <p>${text.hint}</p>`,
-  });
+  const content = html`<p>${text.lead}</p>
+    <a class="button" href="${appUrl}">${text.action}</a>
+    <p class="hint">${text.hint}</p>`;
+  return renderBrowserPage(language, text[purpose], content);
 }

@@ -1,9 +1,7 @@
 // The fake gateway's hosted pages. `api` must parse form bodies.
-import { createReadStream } from 'node:fs';
 import { z } from 'zod';
 import { NotFoundError } from '../../../src/errors/ApiError.js';
 import type { Api } from '../../../src/routes/Api.js';
-import { FONT_FILES } from '../../../src/views/fontFiles.js';
 import { HTML_CONTENT_TYPE } from '../../../src/views/renderPage.js';
 import type { FakeGateway } from '../fakeGateway.js';
 import {
@@ -79,9 +77,4 @@ function registerChallenge(api: Api, gateway: FakeGateway) {
 export function registerGatewayPages(api: Api, gateway: FakeGateway): void {
   registerCardForm(api, gateway);
   registerChallenge(api, gateway);
-  for (const [weight, filePath] of Object.entries(FONT_FILES)) {
-    api.get(`/fonts/${weight}`, (_request, reply) =>
-      reply.type('font/ttf').send(createReadStream(filePath))
-    );
-  }
 }

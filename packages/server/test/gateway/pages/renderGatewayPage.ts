@@ -1,15 +1,13 @@
 import type { PageOptions } from '../../../src/integrations/payments/PaymentGateway.js';
-import { Html } from '../../../src/views/html.js';
+import { Html, html } from '../../../src/views/html.js';
+import { FONT_STYLES } from '../../../src/views/pageStyles.js';
 import { renderPage } from '../../../src/views/renderPage.js';
 
 const STYLES = new Html(`<style>
-@font-face { font-family: Inter; font-weight: 400; src: url(../fonts/regular); }
-@font-face { font-family: Inter; font-weight: 600; src: url(../fonts/bold); }
 main { padding: 0 20px; }
 h1 { margin: 8px 0 4px; font-size: 20px; line-height: 26px; letter-spacing: 0; }
 h2 { margin-top: 0; }
 input { font-variant-numeric: tabular-nums; }
-input[aria-invalid='true'] { border-color: var(--danger); }
 .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
 .chips { display: flex; gap: 8px; }
 .chips button {
@@ -31,5 +29,6 @@ export function renderGatewayPage(
   title: string,
   body: Html
 ): string {
-  return renderPage({ language, theme, title, head: STYLES, body });
+  const head = html`${FONT_STYLES}${STYLES}`;
+  return renderPage({ language, theme, title, head, body });
 }
