@@ -3,6 +3,7 @@ import fastifyFormBody from '@fastify/formbody';
 import type { AppContext } from '../src/appContext.js';
 import type { Api } from '../src/routes/Api.js';
 import { Html, html } from '../src/views/html.js';
+import { FONT_STYLES } from '../src/views/pageStyles.js';
 import { HTML_CONTENT_TYPE, renderPage } from '../src/views/renderPage.js';
 import type { DevModule } from './DevModule.js';
 
@@ -13,6 +14,9 @@ const HEAD = new Html(`
   section { margin: 16px 0; padding: 4px 16px 16px; border: 1px solid var(--border);
     border-radius: 16px; background: var(--surface); overflow-wrap: anywhere; }
   h2 { margin-top: 12px; }
+  form + h2 { margin-top: 20px; }
+  section p { margin: 12px 0 8px; }
+  section ul { margin-bottom: 0; }
   form { display: flex; flex-wrap: wrap; gap: 8px; align-items: end; margin: 8px 0; }
   label { margin: 0; }
   input, select { height: 44px; }
@@ -24,7 +28,8 @@ const HEAD = new Html(`
   addEventListener('submit', async event => {
     event.preventDefault();
     const body = new URLSearchParams(new FormData(event.target, event.submitter));
-    const response = await fetch(event.target.getAttribute('action'), { method: 'POST', body });
+    const url = event.submitter?.getAttribute('formaction') ?? event.target.getAttribute('action');
+    const response = await fetch(url, { method: 'POST', body });
     if (response.ok) location.reload();
     else alert((await response.json()).detail);
   });
@@ -59,7 +64,7 @@ async function renderControlPage(context: AppContext, modules: DevModule[]) {
   return renderPage({
     language: 'en',
     title: 'Dev controls',
-    head: HEAD,
+    head: html`${FONT_STYLES}${HEAD}`,
     body: html`<h1>Drumo dev controls</h1>
       ${sections}`,
   });

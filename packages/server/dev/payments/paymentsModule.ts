@@ -15,17 +15,11 @@ import { createDevGateway, restoreGatewayState } from './devGateway.js';
 import { createFakeSubscriptionBilling } from './fakeSubscriptionBilling.js';
 import { addTestCard, type DevPaymentContext } from './riderScenarios.js';
 
-const RIDER_BUTTONS = {
-  cards: CARD_BEHAVIOURS.map(
-    behaviour =>
-      html`<button name="behaviour" value="${behaviour}">
-        Add card: ${behaviour}
-      </button>`
-  ),
-  'expire-tickets': html`<button>Expire valid tickets</button>`,
-  refund: html`<button>Refund the last order</button>`,
-  'fail-renewal': html`<button>Fail the pass's renewal</button>`,
-  'expire-subscription': html`<button>Expire the pass</button>`,
+const RIDER_ACTION_LABELS = {
+  'expire-tickets': 'Expire valid tickets',
+  refund: 'Refund the last order',
+  'fail-renewal': "Fail the pass's renewal",
+  'expire-subscription': 'Expire the pass',
 };
 
 async function seedCards(context: DevPaymentContext) {
@@ -37,6 +31,25 @@ async function seedCards(context: DevPaymentContext) {
   }
 }
 
+function renderRiderForm() {
+  const cardButtons = CARD_BEHAVIOURS.map(
+    behaviour =>
+      html`<button name="behaviour" value="${behaviour}">
+        Add card: ${behaviour}
+      </button>`
+  );
+  const actionButtons = Object.entries(RIDER_ACTION_LABELS).map(
+    ([action, label]) =>
+      html`<button formaction="/dev/payments/${action}">${label}</button>`
+  );
+  return html`<form action="/dev/payments/cards">
+    <label style="flex-basis: 100%">
+      Rider <input name="email" value="${TEST_ACCOUNTS[0]?.email}" />
+    </label>
+    ${cardButtons} ${actionButtons}
+  </form>`;
+}
+
 function renderControls({ paymentGateway }: DevPaymentContext) {
   const modeChoice = renderChoice({
     path: '/dev/payments/gateway',
@@ -44,23 +57,10 @@ function renderControls({ paymentGateway }: DevPaymentContext) {
     values: GATEWAY_MODES,
     selectedValue: paymentGateway.getMode(),
   });
-  const riderForms = Object.entries(RIDER_BUTTONS).map(
-    ([action, buttons]) =>
-      html`<form action="/dev/payments/${action}">
-        <label>
-          <input
-            name="email"
-            aria-label="Rider"
-            value="${TEST_ACCOUNTS[0]?.email}"
-          />
-        </label>
-        ${buttons}
-      </form>`
-  );
   return html`<h2>Payment gateway</h2>
     ${modeChoice}
     <h2>A rider's cards, tickets and pass</h2>
-    ${riderForms}`;
+    ${renderRiderForm()}`;
 }
 
 export function createDevPayments(serviceContext: ServiceContext) {
