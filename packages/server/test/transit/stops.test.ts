@@ -3,6 +3,7 @@ import { it } from '../support/fixtures.js';
 import {
   createTestTimetable,
   publishTimetable,
+  type TestTrip,
 } from '../support/testTimetable.js';
 
 const TIMETABLE = createTestTimetable({
@@ -65,6 +66,23 @@ async function listStopIds(server, query: string) {
   return items.map(stop => stop.id);
 }
 
+function publishStops(server, departureCountsByName: Record<string, number>) {
+  const trips = Object.entries(departureCountsByName).flatMap(([name, count]) =>
+    Array<TestTrip>(count).fill({
+      stopTimes: [
+        [name, '09:00'],
+        ['Triaj', '09:30'],
+      ],
+    })
+  );
+  return publishTimetable(server.context, createTestTimetable({ trips }));
+}
+
+async function searchStopNames(server, query: string) {
+  const { items } = (await server.guest.get(`/stops?query=${query}`)).json();
+  return items.map(stop => stop.name);
+}
+
 describe('GET /stops', () => {
   it("lists stops within 2 km by distance, a station's platforms as one", async ({
     server,
@@ -108,6 +126,26 @@ describe('GET /stops', () => {
     expect(await listStopIds(server, 'query=saguna&lat=45.7&lon=25.6')).toEqual(
       ['inbound', 'outbound']
     );
+  });
+
+  it('puts a busy stop before a quiet one that matches slightly better', async ({
+    server,
+  }) => {
+    await publishStops(server, { 'Gara Predeal': 1, 'Terminal Gară': 20 });
+
+    expect(await searchStopNames(server, 'gara')).toEqual([
+      'Terminal Gară',
+      'Gara Predeal',
+    ]);
+  });
+
+  it('puts the exact name before a busier stop', async ({ server }) => {
+    await publishStops(server, { 'Coresi 1': 20, Coresi: 1 });
+
+    expect(await searchStopNames(server, 'coresi')).toEqual([
+      'Coresi',
+      'Coresi 1',
+    ]);
   });
 
   it.for(['', 'lat=45.6', 'query=gara&lon=25.6', 'lat=91&lon=25', 'query= '])(

@@ -4,6 +4,7 @@ import {
   calculateDistanceMetres,
   type Coordinates,
 } from '../../planner/geometry/distance.js';
+import type { TextMatch } from '../../planner/search/textIndex.js';
 import {
   requireTimetable,
   type IndexedTimetable,
@@ -12,6 +13,8 @@ import {
 
 const NEARBY_RADIUS_METRES = 2000;
 const MAX_RESULT_COUNT = 20;
+/** The share of the gap to a perfect score that the busiest match gains. */
+const MAX_BUSY_STOP_BOOST = 0.6;
 
 export function getStop(store: TimetableStore, stopId: string): StopEntry {
   const stop =
@@ -34,6 +37,26 @@ function findNearbyStops(indexed: IndexedTimetable, position: Coordinates) {
     .map(({ stop }) => stop);
 }
 
+/** Adds up namesakes, so that the two sides of a street rank together. */
+function countDeparturesByName(stops: StopEntry[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { name, departureCount } of stops) {
+    counts.set(name, (counts.get(name) ?? 0) + departureCount);
+  }
+  return counts;
+}
+
+/** Raises the scores of busy stops, but never to that of an exact name. */
+function boostBusyStops(matches: TextMatch<StopEntry>[]) {
+  const counts = countDeparturesByName(matches.map(({ item }) => item));
+  const maxCount = Math.max(...counts.values());
+  return matches.map(({ item, score }) => {
+    const boost =
+      (MAX_BUSY_STOP_BOOST * (counts.get(item.name) ?? 0)) / maxCount;
+    return { item, score: score + (1 - score) * boost };
+  });
+}
+
 /** Among equal matches the nearest comes first, or the busiest without a position. */
 function searchStops(
   indexed: IndexedTimetable,
@@ -42,8 +65,7 @@ function searchStops(
 ) {
   const getRank = (stop: StopEntry) =>
     position ? calculateDistanceMetres(position, stop) : -stop.departureCount;
-  return indexed.stopTextIndex
-    .searchItems(query)
+  return boostBusyStops(indexed.stopTextIndex.searchItems(query))
     .sort(
       (left, right) =>
         right.score - left.score || getRank(left.item) - getRank(right.item)
