@@ -50,6 +50,20 @@ describe('shared bikes', () => {
     ]);
   });
 
+  it('follows the streets from a station deep in a pedestrian zone', () => {
+    const square = createStation('square', getGridPosition([0, 200]));
+    const city = {
+      ways: [...ways, createWay('0,0 0,200', { highway: 'pedestrian' })],
+      stations: [square, EAST],
+    };
+
+    const [journey] = findJourneys(city, { from: [0, 200], modes: ['bike'] });
+
+    expect(journey.legs).toMatchObject([
+      { mode: 'bike', distanceMetres: 6200, isEstimated: false },
+    ]);
+  });
+
   it('rides to a bus', () => {
     const trips = [createMondayTrip('1', 'B 09:20, C 09:25')];
     const city = { ways, trips, stations: [WEST, CENTRE] };

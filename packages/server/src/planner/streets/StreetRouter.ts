@@ -21,6 +21,8 @@ import { MAX_SPEEDS } from './wayRules.js';
 const DETOUR_FACTOR = 1.3;
 /** Points this close are one position, with no way to the street and back between them. */
 const SAME_POSITION_METRES = 5;
+/** How far a bike is walked out of a pedestrian zone or a park. */
+const MAX_DISMOUNTED_METRES = 400;
 
 export interface StreetPoint extends Coordinates {
   snaps: Record<StreetMode, Snap | undefined>;
@@ -79,12 +81,14 @@ export class StreetRouter {
   /** Attaches `point` to the nearest edge that each mode may use. */
   snapPoint(point: Coordinates, maxGapMetres: number): StreetPoint {
     const { streets } = this;
-    const findSnap = (mode: StreetMode) =>
-      streets?.edgeIndex.snapPoint(point, maxGapMetres, edge =>
+    const findSnap = (mode: StreetMode, radiusMetres: number) =>
+      streets?.edgeIndex.snapPoint(point, radiusMetres, edge =>
         isEdgeOpen(streets.graph, mode, edge)
       );
-    const snaps = { walk: findSnap('walk'), bike: findSnap('bike') };
-    return { lat: point.lat, lon: point.lon, snaps };
+    const walk = findSnap('walk', maxGapMetres);
+    let bike = findSnap('bike', maxGapMetres);
+    if (walk && !bike) bike = findSnap('bike', MAX_DISMOUNTED_METRES);
+    return { lat: point.lat, lon: point.lon, snaps: { walk, bike } };
   }
 
   /** Returns the `targets` that are at most `maxSeconds` from `source`. */
