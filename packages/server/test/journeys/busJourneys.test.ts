@@ -4,6 +4,7 @@ import {
   createMondayTrip,
   createStop,
   createTrip,
+  findJourneys,
   findOutlines,
   STOPS,
 } from './testCity.js';
@@ -49,6 +50,18 @@ describe('times', () => {
   it("offers tomorrow's first bus after the last", () => {
     expect(findOutlines({}, { time: '23:50' })).toEqual(['09:10-09:30 1']);
   });
+
+  it.each([
+    ['2027-03-27', '2027-03-28T06:10:00Z'],
+    ['2027-10-30', '2027-10-31T07:10:00Z'],
+  ])(
+    'finds the 09:10 bus across the clock change in the night of %s',
+    (date, expectedDeparture) => {
+      const [journey] = findJourneys({}, { date, time: '22:00' });
+
+      expect(journey.departure).toEqual(new Date(expectedDeparture));
+    }
+  );
 
   it('takes a later trip that overtakes an earlier one', () => {
     const trips = [
