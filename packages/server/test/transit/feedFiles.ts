@@ -12,7 +12,7 @@ export type FeedFiles = Record<string, string[] | Buffer | null>;
 export const STOP_TIMES_HEADER =
   'trip_id,arrival_time,departure_time,stop_id,stop_sequence';
 
-export const CALENDAR_HEADER =
+const CALENDAR_HEADER =
   'service_id,monday,tuesday,wednesday,thursday,friday,saturday,sunday,start_date,end_date';
 
 /** One weekday trip from A through B to C. B lies a quarter of the way along. */

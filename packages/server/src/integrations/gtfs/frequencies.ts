@@ -1,4 +1,5 @@
 // Turns a frequency-based trip into one ordinary trip per run.
+import { getOrCompute } from '../../planner/getOrCompute.js';
 import type { TripInput } from '../../planner/timetable/buildTimetable.js';
 import type { FeedReader } from './feedReader.js';
 
@@ -18,11 +19,10 @@ export async function readFrequencies(
       row.rejectValue('end_time', 'start_time or later');
     }
 
-    const starts = startsByTrip.get(trip) ?? [];
+    const starts = getOrCompute(startsByTrip, trip, () => []);
     for (let time = startSeconds; time < endSeconds; time += headwaySeconds) {
       starts.push(time);
     }
-    startsByTrip.set(trip, starts);
   });
   return startsByTrip;
 }

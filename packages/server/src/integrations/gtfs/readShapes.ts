@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../planner/geometry/distance.js';
+import { getOrCompute } from '../../planner/getOrCompute.js';
 import type { FeedReader } from './feedReader.js';
 
 interface ShapePoint extends Coordinates {
@@ -10,9 +11,8 @@ export async function readShapes(reader: FeedReader) {
   await reader.readOptionalRows('shapes.txt', row => {
     const id = row.readText('shape_id');
     const { lat, lon } = row.readCoordinates('shape_pt_lat', 'shape_pt_lon');
-    const points = shapes.get(id) ?? [];
+    const points = getOrCompute(shapes, id, () => []);
     points.push({ lat, lon, sequence: row.readInteger('shape_pt_sequence') });
-    shapes.set(id, points);
   });
 
   if (shapes.size === 0) {

@@ -1,5 +1,6 @@
 // Finds the trip and the service day that a trip descriptor means.
 import { SECOND_MS } from '../../helpers/time.js';
+import { getOrCompute } from '../../planner/getOrCompute.js';
 import {
   formatServiceDay,
   getServiceDay,
@@ -23,9 +24,7 @@ export interface TripRun {
 function groupTripsById({ trips }: Timetable): Map<string, number[]> {
   const tripIndexesById = new Map<string, number[]>();
   trips.ids.forEach((id, tripIndex) => {
-    const tripIndexes = tripIndexesById.get(id) ?? [];
-    tripIndexes.push(tripIndex);
-    tripIndexesById.set(id, tripIndexes);
+    getOrCompute(tripIndexesById, id, () => []).push(tripIndex);
   });
   return tripIndexesById;
 }

@@ -12,7 +12,7 @@ import type { Timetable } from '../timetable/Timetable.js';
 import type { TripRun } from './Network.js';
 import type { TripPattern } from './tripPatterns.js';
 
-export interface AdjacentDay {
+interface AdjacentDay {
   serviceDay: number;
   offsetSeconds: number;
   activeServices: boolean[];

@@ -1,5 +1,6 @@
 // Packs trips and shapes, given as objects, into the timetable's columns.
 import type { Coordinates } from '../geometry/distance.js';
+import { calculateOffsets } from '../groupIndexes.js';
 import type {
   Service,
   ShapeColumns,
@@ -34,22 +35,13 @@ type TimetableInput = Pick<
   'timeZone' | 'publisherName' | 'stops' | 'routes' | 'services' | 'transfers'
 > & { trips: TripInput[]; shapes: Coordinates[][] };
 
-/** Returns each list's start in the concatenation of `lists`, then the total length. */
-function calculateOffsets(lists: unknown[][]): Int32Array {
-  const offsets = new Int32Array(lists.length + 1);
-  lists.forEach((list, index) => {
-    offsets[index + 1] = offsets[index]! + list.length;
-  });
-  return offsets;
-}
-
 function packTrips(trips: TripInput[]): TripColumns {
   return {
     ids: trips.map(trip => trip.id),
     routeIndexes: Int32Array.from(trips, trip => trip.routeIndex),
     serviceIndexes: Int32Array.from(trips, trip => trip.serviceIndex),
     shapeIndexes: Int32Array.from(trips, trip => trip.shapeIndex),
-    stopTimeOffsets: calculateOffsets(trips.map(trip => trip.stopTimes)),
+    stopTimeOffsets: calculateOffsets(trips.map(trip => trip.stopTimes.length)),
   };
 }
 
@@ -92,7 +84,7 @@ function packStopTimes(trips: TripInput[], offsets: Int32Array) {
 }
 
 function packShapes(shapes: Coordinates[][]): ShapeColumns {
-  const pointOffsets = calculateOffsets(shapes);
+  const pointOffsets = calculateOffsets(shapes.map(points => points.length));
   const lats = new Float64Array(pointOffsets[shapes.length]!);
   const lons = new Float64Array(lats.length);
   shapes.forEach((points, shapeIndex) => {

@@ -7,7 +7,7 @@ import type { Timetable } from './Timetable.js';
 
 const DENSITY_RADIUS_METRES = 800;
 
-export interface ServiceArea {
+interface ServiceArea {
   /** The stop with the most stop times within walking distance. */
   centre: Coordinates;
   /** Encloses every served stop. */
