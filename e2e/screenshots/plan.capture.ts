@@ -94,7 +94,15 @@ test('shortcuts, recent places and a pin', async ({
   await captureScreen('pin');
 });
 
-test('time, bikes and transfers', async ({
+test('a journey by bike', async ({ phone, plan, captureScreen }) => {
+  await phone.launchApp();
+  await plan.toggleModes('bus', 'walk');
+  await plan.choosePlace('to', 'Policlinica Steagu');
+  await plan.journeyCards.first().click();
+  await captureScreen('detail-bike');
+});
+
+test('a journey tomorrow with a transfer', async ({
   phone,
   plan,
   t,
@@ -102,13 +110,7 @@ test('time, bikes and transfers', async ({
   captureScreen,
 }) => {
   await phone.launchApp();
-  await plan.choosePlace('to', 'Policlinica Steagu');
-  await plan.toggleModes('bus', 'walk');
-  await plan.journeyCards.first().click();
-  await captureScreen('detail-bike');
-
-  await pressButton(t('common.back'));
-  await plan.toggleModes('bus', 'bike');
+  await plan.toggleModes('bike', 'walk');
   await plan.choosePlace('from', 'Cramă');
   await pressButton(t('plan.time.chipLabel', { value: '' }));
   await plan.sheet.getByRole('radio', { name: t('plan.time.arrive') }).click();
@@ -120,6 +122,7 @@ test('time, bikes and transfers', async ({
   await captureScreen('time-sheet');
 
   await pressButton(t('common.done'));
+  await plan.choosePlace('to', 'Policlinica Steagu');
   await expect(plan.journeyCards.first()).toBeVisible();
   await captureScreen('results-tomorrow');
   await plan.journeyCards.first().click();
@@ -145,8 +148,8 @@ test('a journey that a ticket covers', async ({
   });
 
   await phone.launchApp({ rider });
-  await plan.choosePlace('to', 'Arin Plaza');
   await plan.toggleModes('bike', 'walk');
+  await plan.choosePlace('to', 'Arin Plaza');
   await pressButton(t('plan.results.busLeg', { line: '3' }));
   await captureScreen('detail-covered');
 });
