@@ -5,7 +5,7 @@ import { PLACES_DATASET } from '../../src/services/geocoding/placesDataset.js';
 import type { TestServer } from '../support/testServer.js';
 
 /** One latitude makes a node and several a way, all on longitude 25. */
-export type TestFeature = [tags: OsmTags, ...latitudes: number[]];
+type TestFeature = [tags: OsmTags, ...latitudes: number[]];
 
 export function createStreet(
   name: string,

@@ -27,6 +27,7 @@ describe('text index', () => {
     ['bd.', 'bd. eroilor', 'Bulevardul Eroilor'],
     ['b-dul', 'b-dul eroilor', 'Bulevardul Eroilor'],
     ['p-ța', 'p-ța sfatului', 'Piața Sfatului'],
+    ['p.ța', 'p.ța sfatului', 'Piața Sfatului'],
     ['sf.', 'sf. nicolae', 'Biserica Sfântul Nicolae'],
     ['a wrong street type', 'str. eroilor', 'Bulevardul Eroilor'],
     ['word order', 'mare stefan', 'Strada Ștefan cel Mare'],

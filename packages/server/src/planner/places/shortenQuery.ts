@@ -1,8 +1,8 @@
 import { splitWords } from '../search/splitWords.js';
 
-/** Block, staircase, floor and flat with their values, and the word for "stop". */
+/** Block, staircase, floor and flat with their values; postcode, country and "stop". */
 const DETAILS =
-  /\b(?:(?:bl|bloc|sc|scara|et|etaj|ap) [a-z]?\d*[a-z]?|statia|stop)\b/g;
+  /\b(?:(?:bl|bloc|sc|scara|et|etaj|ap) [a-z]?\d*[a-z]?|\d{6}|romania|statia|stop)\b/g;
 
 /**
  * Removes what riders add to a name but no name contains, such as the city.

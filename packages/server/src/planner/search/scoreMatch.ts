@@ -66,5 +66,11 @@ export function scoreMatch(
   const quality =
     (qualitySum / distinctiveWords.length) *
     (hasWrongStreetType ? WRONG_STREET_TYPE_FACTOR : 1);
-  return quality * rateCoverage(nameWords, matchedWords);
+  const score = quality * rateCoverage(nameWords, matchedWords);
+
+  // A query such as "zoo" asks for a kind of place, however long its name is.
+  const isKeywordQuery = queryWords.every(
+    word => matchedWords.includes(word) && !nameWords.includes(word)
+  );
+  return isKeywordQuery ? Math.max(score, KEYWORD_FACTOR) : score;
 }

@@ -17,6 +17,9 @@ const ABBREVIATIONS = new Map(
 /** "Number", which riders type before a house number and names leave out. */
 const IGNORED_WORDS = new Set(['nr', 'numarul']);
 
+/** A contraction that is typed with a full stop for its hyphen: `p.ta`, `b.dul`. */
+const DOTTED_CONTRACTION = /\b([bgp])\.(dul|ral|ta)\b/g;
+
 const HYPHENATED_WORD = /[\p{L}\p{N}]+(?:-[\p{L}\p{N}]+)*/gu;
 
 function removeDiacritics(text: string): string {
@@ -25,7 +28,10 @@ function removeDiacritics(text: string): string {
 
 /** Returns lowercase words without diacritics, with abbreviations written out. */
 export function splitWords(text: string): string[] {
-  const tokens = removeDiacritics(text).toLowerCase().match(HYPHENATED_WORD);
+  const tokens = removeDiacritics(text)
+    .toLowerCase()
+    .replace(DOTTED_CONTRACTION, '$1-$2')
+    .match(HYPHENATED_WORD);
   return (tokens ?? [])
     .flatMap(token => ABBREVIATIONS.get(token) ?? token.split('-'))
     .filter(word => !IGNORED_WORDS.has(word));

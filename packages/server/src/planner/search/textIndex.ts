@@ -19,7 +19,7 @@ export interface TextMatch<Item> {
   score: number;
 }
 
-export interface TextIndex<Item> {
+interface TextIndex<Item> {
   /** Returns the items that match every word of `query`, best match first. */
   searchItems(query: string): TextMatch<Item>[];
 }
