@@ -10,7 +10,6 @@ import {
   type OsmWay,
 } from '../../src/planner/osm/osmData.js';
 import { extractPlaces } from '../../src/planner/places/extractPlaces.js';
-import type { Place } from '../../src/planner/places/placeData.js';
 import { findAreaKind, findLineKind, getLabelKind } from './featureKinds.js';
 
 const MIN_RING_LENGTH = 4;
@@ -86,15 +85,7 @@ function convertWay(osm: OsmData, way: OsmWay): MapFeature[] {
 
 function listLabels(osm: OsmData): MapFeature[] {
   const { landmarks } = extractPlaces(osm);
-  // A district is often mapped twice: as a point and as an area.
-  const isRepeated = (place: Place) =>
-    place.category === 'district' &&
-    place !==
-      landmarks.find(
-        ({ name, category }) => name === place.name && category === 'district'
-      );
   return landmarks
-    .filter(landmark => !isRepeated(landmark))
     .sort((left, right) => right.prominence - left.prominence)
     .map(landmark =>
       createFeature(

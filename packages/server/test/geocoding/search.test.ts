@@ -152,6 +152,86 @@ describe('GET /geocoding/search', () => {
     ]);
   });
 
+  it('ignores the postcode and country of a pasted address', async ({
+    server,
+  }) => {
+    await publishPlaces(
+      server,
+      LONG_STREET,
+      createHouse('Strada Lungă', '12', 45.001)
+    );
+
+    expect(
+      await searchNames(server, 'Strada Lungă 12, Brașov 500035, România')
+    ).toEqual(['Strada Lungă 12']);
+  });
+
+  it('returns a district that is mapped as a point and an area once', async ({
+    server,
+  }) => {
+    await publishPlaces(
+      server,
+      [{ place: 'suburb', name: 'Est Zizin' }, 45],
+      [{ place: 'suburb', name: 'Est-Zizin' }, 45, 45.02]
+    );
+
+    expect(await searchNames(server, 'zizin')).toEqual(['Est Zizin']);
+  });
+
+  it("does not list a bus terminal's lanes as streets", async ({ server }) => {
+    await publishPlaces(server, createStreet('Bulevardul Saturn', 45, 45.002), [
+      { highway: 'service', name: 'Stația Saturn - Peron 1' },
+      45,
+      45.001,
+    ]);
+
+    expect(await searchNames(server, 'saturn')).toEqual(['Bulevardul Saturn']);
+  });
+
+  it('ranks the kind of place that is typed above a name that starts alike', async ({
+    server,
+  }) => {
+    await publishPlaces(
+      server,
+      [{ shop: 'clothes', name: 'Zoom Serie' }, 45],
+      [{ tourism: 'zoo', name: 'Parcul Zoologic Brașov' }, 45.05]
+    );
+
+    const [first] = await searchPlaces(server, 'zoo', { lat: 45, lon: 25 });
+
+    expect(first.name).toBe('Parcul Zoologic Brașov');
+  });
+
+  it('finds a place by its former name', async ({ server }) => {
+    const names = { name: 'Piața Europei', old_name: 'Centrul Civic' };
+    await publishPlaces(server, [{ leisure: 'park', ...names }, 45]);
+
+    expect(await searchNames(server, 'centru civic')).toEqual([
+      'Piața Europei',
+    ]);
+  });
+
+  it.for<[string, number]>([
+    ['lidl str. lunga', 45.001],
+    ['lidl tractorul, brasov', 45.055],
+  ])(
+    'finds only the branch that "%s" names',
+    async ([query, expectedLat], { server }) => {
+      const tags = { shop: 'supermarket', name: 'Lidl' };
+      await publishPlaces(
+        server,
+        LONG_STREET,
+        [{ place: 'suburb', name: 'Tractorul' }, 45.05],
+        [tags, 45.001],
+        [tags, 45.055]
+      );
+
+      expect(await searchPlaces(server, query)).toMatchObject([
+        { name: 'Lidl', lat: expectedLat },
+      ]);
+    }
+  );
+
   it('returns both platforms of a stop as one result, with no streets imported', async ({
     server,
   }) => {

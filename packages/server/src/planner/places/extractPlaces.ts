@@ -1,5 +1,8 @@
 // Collects the streets, house numbers and named places of an extract.
-import type { Coordinates } from '../geometry/distance.js';
+import {
+  calculateDistanceMetres,
+  type Coordinates,
+} from '../geometry/distance.js';
 import {
   getMemberWays,
   getWayNodes,
@@ -9,13 +12,14 @@ import {
 import { extractStreets, getNameKey } from './extractStreets.js';
 import { findLandmarkRule } from './landmarkRules.js';
 import type { PlaceData, SearchablePlace, Street } from './placeData.js';
-import { calculateCenter, findNearest } from './proximity.js';
+import { calculateCentre, findNearest } from './proximity.js';
 
 const ALTERNATIVE_NAME_KEYS = [
   'alt_name',
   'short_name',
   'official_name',
   'loc_name',
+  'old_name',
   'name:en',
   'name:ro',
   'brand',
@@ -23,6 +27,8 @@ const ALTERNATIVE_NAME_KEYS = [
 
 /** The least prominence of a place that has a Wikipedia article. */
 const NOTABLE_PROMINENCE = 0.65;
+/** Districts of one name that lie further apart are different places. */
+const SAME_DISTRICT_METRES = 5000;
 
 interface Feature extends Coordinates {
   tags: OsmTags;
@@ -35,7 +41,7 @@ function listFeatures(osm: OsmData): Feature[] {
   function addFeature(tags: OsmTags, getPoints: () => Coordinates[]) {
     if (!tags.name && !tags['addr:housenumber']) return;
     const points = [...new Set(getPoints())];
-    if (points.length > 0) features.push({ ...calculateCenter(points), tags });
+    if (points.length > 0) features.push({ ...calculateCentre(points), tags });
   }
 
   for (const node of osm.nodes.values()) addFeature(node.tags, () => [node]);
@@ -88,6 +94,20 @@ function toLandmark(
   };
 }
 
+/** A district is often mapped twice: as a node, which comes first, and as an area. */
+function removeRepeatedDistricts(landmarks: SearchablePlace[]) {
+  const districts = landmarks.filter(({ category }) => category === 'district');
+  const findFirstNamesake = (district: SearchablePlace) =>
+    districts.find(
+      other =>
+        calculateDistanceMetres(other, district) < SAME_DISTRICT_METRES &&
+        getNameKey(other.name) === getNameKey(district.name)
+    );
+  return landmarks.filter(
+    place => place.category !== 'district' || place === findFirstNamesake(place)
+  );
+}
+
 function addHouse(streetsByName: Map<string, Street[]>, feature: Feature) {
   const { lat, lon, tags } = feature;
   const number = tags['addr:housenumber'];
@@ -105,10 +125,11 @@ export function extractPlaces(osm: OsmData): PlaceData {
   const townNames = features
     .filter(({ tags }) => tags.place === 'city' || tags.place === 'town')
     .flatMap(({ tags }) => tags.name ?? []);
+  const landmarks = features.flatMap(
+    feature => toLandmark(feature, townNames) ?? []
+  );
   return {
-    landmarks: features.flatMap(
-      feature => toLandmark(feature, townNames) ?? []
-    ),
+    landmarks: removeRepeatedDistricts(landmarks),
     streets: [...streetsByName.values()].flat(),
   };
 }

@@ -6,7 +6,7 @@ import {
 import { getWayNodes, type OsmData, type OsmWay } from '../osm/osmData.js';
 import { splitWords } from '../search/splitWords.js';
 import type { Street } from './placeData.js';
-import { calculateCenter, findNearest } from './proximity.js';
+import { calculateCentre, findNearest } from './proximity.js';
 
 const POINT_SPACING_METRES = 30;
 /** Ways of one name that lie further apart are different streets. */
@@ -25,6 +25,8 @@ const NON_STREET_HIGHWAYS = new Set([
   'platform',
   'proposed',
 ]);
+/** The lanes of a bus terminal are mapped as ways named "Stația …". */
+const TERMINAL_LANE_KEY = /^stati[ae] /;
 
 interface StreetPart {
   ways: OsmWay[];
@@ -70,7 +72,7 @@ function getProminence({ tags }: OsmWay): number {
 function toStreet({ ways, points }: StreetPart): Street {
   const { tags } = ways[0]!;
   return {
-    ...findNearest(points, calculateCenter(points))!,
+    ...findNearest(points, calculateCentre(points))!,
     name: tags.name!,
     category: 'street',
     description: null,
@@ -87,10 +89,10 @@ export function extractStreets(osm: OsmData): Map<string, Street[]> {
   for (const way of osm.ways.values()) {
     const { highway, name } = way.tags;
     if (!highway || !name || NON_STREET_HIGHWAYS.has(highway)) continue;
-    const points = samplePoints(getWayNodes(osm, way));
-    if (points.length === 0) continue;
-
     const key = getNameKey(name);
+    const points = samplePoints(getWayNodes(osm, way));
+    if (points.length === 0 || TERMINAL_LANE_KEY.test(key)) continue;
+
     const parts = partsByName.get(key) ?? [];
     partsByName.set(key, mergePart(parts, { ways: [way], points }));
   }

@@ -31,7 +31,7 @@ export function findNearestInIndex<Item extends Coordinates>(
 }
 
 /** `points` must not be empty. */
-export function calculateCenter(points: Coordinates[]): Coordinates {
+export function calculateCentre(points: Coordinates[]): Coordinates {
   return {
     lat: points.reduce((sum, point) => sum + point.lat, 0) / points.length,
     lon: points.reduce((sum, point) => sum + point.lon, 0) / points.length,

@@ -8,6 +8,7 @@ import {
   findPlaceAt,
 } from '../../planner/places/describePoint.js';
 import { matchAddresses } from '../../planner/places/matchAddresses.js';
+import { matchBranches } from '../../planner/places/matchBranches.js';
 import type { Place, SearchablePlace } from '../../planner/places/placeData.js';
 import { buildPlaceIndex } from '../../planner/places/placeIndex.js';
 import {
@@ -32,6 +33,10 @@ interface GeocodingContext {
   timetableStore: Pick<TimetableStore, 'getValue'>;
 }
 
+function getPlaceIndex({ placeStore }: GeocodingContext) {
+  return placeStore.getValue() ?? EMPTY_INDEX;
+}
+
 function toStopPlace({ name, lat, lon }: StopEntry): SearchablePlace {
   return {
     name,
@@ -45,7 +50,7 @@ function toStopPlace({ name, lat, lon }: StopEntry): SearchablePlace {
 }
 
 function matchPlaces(context: GeocodingContext, query: string) {
-  const index = context.placeStore.getValue() ?? EMPTY_INDEX;
+  const index = getPlaceIndex(context);
   const stopNames = context.timetableStore.getValue()?.stopTextIndex;
   const stopMatches = stopNames?.searchItems(query) ?? [];
   return [
@@ -54,6 +59,22 @@ function matchPlaces(context: GeocodingContext, query: string) {
     ...matchAddresses(index, query),
     ...stopMatches.map(match => ({ ...match, item: toStopPlace(match.item) })),
   ];
+}
+
+/** Matches `query` as typed and shortened, or else as a place with its location. */
+function matchQuery(context: GeocodingContext, query: string) {
+  const shortQuery = shortenQuery(query, context.config.CITY_NAME);
+  const shortMatches = shortQuery ? matchPlaces(context, shortQuery) : [];
+  const matches = [
+    ...matchPlaces(context, query),
+    ...shortMatches.map(({ item, score }) => ({
+      item,
+      score: score * SHORT_QUERY_FACTOR,
+    })),
+  ];
+  return matches.length > 0
+    ? matches
+    : matchBranches(getPlaceIndex(context), shortQuery ?? query);
 }
 
 /** An airport's centre lies on its runway; its stop is at the terminal. */
@@ -70,7 +91,7 @@ function moveToTerminal(context: GeocodingContext, place: Place): Place {
 }
 
 function addDescription(context: GeocodingContext, place: Place): Place {
-  const index = context.placeStore.getValue() ?? EMPTY_INDEX;
+  const index = getPlaceIndex(context);
   const { name, category, lat, lon } = place;
   return { name, category, lat, lon, description: describePlace(index, place) };
 }
@@ -81,16 +102,7 @@ export function searchPlaces(
   query: string,
   origin = context.timetableStore.getValue()?.serviceArea.centre
 ): Place[] {
-  const shortQuery = shortenQuery(query, context.config.CITY_NAME);
-  const shortMatches = shortQuery ? matchPlaces(context, shortQuery) : [];
-  const matches = [
-    ...matchPlaces(context, query),
-    ...shortMatches.map(({ item, score }) => ({
-      item,
-      score: score * SHORT_QUERY_FACTOR,
-    })),
-  ];
-  return rankPlaces(matches, origin).map(place =>
+  return rankPlaces(matchQuery(context, query), origin).map(place =>
     addDescription(context, moveToTerminal(context, place))
   );
 }
@@ -100,10 +112,7 @@ export function reverseGeocode(
   context: GeocodingContext,
   point: Coordinates
 ): Place | null {
-  const place = findPlaceAt(
-    context.placeStore.getValue() ?? EMPTY_INDEX,
-    point
-  );
+  const place = findPlaceAt(getPlaceIndex(context), point);
   if (place) return addDescription(context, place);
 
   const stops = context.timetableStore.getValue()?.stopPointIndex;
