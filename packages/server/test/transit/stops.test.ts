@@ -118,6 +118,7 @@ describe('GET /stops', () => {
     'postei livada',
     'livda postei',
     'liv',
+    'stația livada, brasov',
   ])('finds Livada Poștei from "%s"', async (query, { server }) => {
     expect(await listStopIds(server, `query=${query}`)).toEqual(['station/1']);
   });

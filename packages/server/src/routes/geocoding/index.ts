@@ -6,11 +6,12 @@ import {
   searchPlaces,
 } from '../../services/geocoding/geocoding.js';
 import type { Api } from '../Api.js';
+import { createListSchema } from '../commonSchemas.js';
 import {
-  createListSchema,
-  latitudeQuerySchema,
-  longitudeQuerySchema,
-} from '../commonSchemas.js';
+  optionalPositionQuerySchema,
+  positionQuerySchema,
+  readPosition,
+} from '../positionQuery.js';
 
 const placeSchema = z
   .object({
@@ -22,18 +23,9 @@ const placeSchema = z
   })
   .meta({ id: 'Place' });
 
-const pointQuerySchema = z.object({
-  lat: latitudeQuerySchema,
-  lon: longitudeQuerySchema,
+const searchQuerySchema = optionalPositionQuerySchema.safeExtend({
+  query: z.string().trim().min(1).max(100),
 });
-
-const searchQuerySchema = pointQuerySchema
-  .partial()
-  .extend({ query: z.string().trim().min(1).max(100) })
-  .refine(
-    ({ lat, lon }) => (lat === undefined) === (lon === undefined),
-    'expected both lat and lon, or neither'
-  );
 
 export function registerGeocodingRoutes(api: Api, context: AppContext): void {
   api.get(
@@ -46,11 +38,9 @@ export function registerGeocodingRoutes(api: Api, context: AppContext): void {
         response: { 200: createListSchema(placeSchema) },
       },
     },
-    ({ query: { query, lat, lon } }) => {
-      const hasOrigin = lat !== undefined && lon !== undefined;
-      const origin = hasOrigin ? { lat, lon } : undefined;
-      return { items: searchPlaces(context, query, origin) };
-    }
+    ({ query }) => ({
+      items: searchPlaces(context, query.query, readPosition(query)),
+    })
   );
 
   api.get(
@@ -59,7 +49,7 @@ export function registerGeocodingRoutes(api: Api, context: AppContext): void {
       config: { access: 'public' },
       schema: {
         operationId: 'reverseGeocode',
-        querystring: pointQuerySchema,
+        querystring: positionQuerySchema,
         response: { 200: z.object({ place: placeSchema.nullable() }) },
       },
     },

@@ -1,9 +1,11 @@
+import type { Config } from '../../config/config.js';
 import { NotFoundError } from '../../errors/ApiError.js';
 import type { StopEntry } from '../../planner/departures/stopDirectory.js';
 import {
   calculateDistanceMetres,
   type Coordinates,
 } from '../../planner/geometry/distance.js';
+import { shortenQuery } from '../../planner/places/shortenQuery.js';
 import type { TextMatch } from '../../planner/search/textIndex.js';
 import {
   requireTimetable,
@@ -15,6 +17,11 @@ const NEARBY_RADIUS_METRES = 2000;
 const MAX_RESULT_COUNT = 20;
 /** The share of the gap to a perfect score that the busiest match gains. */
 const MAX_BUSY_STOP_BOOST = 0.6;
+
+interface StopContext {
+  config: Config;
+  timetableStore: TimetableStore;
+}
 
 export function getStop(store: TimetableStore, stopId: string): StopEntry {
   const stop =
@@ -57,15 +64,25 @@ function boostBusyStops(matches: TextMatch<StopEntry>[]) {
   });
 }
 
+/** Matches `query` as typed, or else without words such as the city's name. */
+function matchStops(context: StopContext, query: string) {
+  const { stopTextIndex } = requireTimetable(context.timetableStore);
+  const matches = stopTextIndex.searchItems(query);
+  if (matches.length > 0) return matches;
+
+  const shortQuery = shortenQuery(query, context.config.CITY_NAME);
+  return shortQuery ? stopTextIndex.searchItems(shortQuery) : [];
+}
+
 /** Among equal matches the nearest comes first, or the busiest without a position. */
 function searchStops(
-  indexed: IndexedTimetable,
+  context: StopContext,
   query: string,
   position?: Coordinates
 ) {
   const getRank = (stop: StopEntry) =>
     position ? calculateDistanceMetres(position, stop) : -stop.departureCount;
-  return boostBusyStops(indexed.stopTextIndex.searchItems(query))
+  return boostBusyStops(matchStops(context, query))
     .sort(
       (left, right) =>
         right.score - left.score || getRank(left.item) - getRank(right.item)
@@ -73,17 +90,15 @@ function searchStops(
     .map(({ item }) => item);
 }
 
-/** Returns the stops that match `query`, or without one the stops near the position. */
+/** Returns the stops that match `query`, or without one the stops near `position`. */
 export function listStops(
-  store: TimetableStore,
-  { query = '', lat, lon }: Partial<Coordinates> & { query?: string }
+  context: StopContext,
+  query = '',
+  position?: Coordinates
 ): StopEntry[] {
-  const indexed = requireTimetable(store);
-  const position =
-    lat === undefined || lon === undefined ? undefined : { lat, lon };
   const stops =
     position && !query
-      ? findNearbyStops(indexed, position)
-      : searchStops(indexed, query, position);
+      ? findNearbyStops(requireTimetable(context.timetableStore), position)
+      : searchStops(context, query, position);
   return stops.slice(0, MAX_RESULT_COUNT);
 }
