@@ -2,6 +2,8 @@ import { existsSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { OperatorError } from '../../src/errors/OperatorError.js';
+import { readOsmFile } from '../../src/integrations/osm/readOsmFile.js';
+import type { OsmNode } from '../../src/planner/osm/osmData.js';
 import { resolveInputPath } from '../../src/scripts/resolveInputPath.js';
 import { writeSampleTown } from './sampleTown/writeSampleTown.js';
 
@@ -13,7 +15,22 @@ export interface DevCity {
   parkingZonesPath?: string;
 }
 
-function findCityFiles(directory: string): DevCity {
+/** Returns the name of the extract's most populous city or town. */
+async function readCityName(osmPath: string): Promise<string | undefined> {
+  const { nodes } = await readOsmFile(osmPath);
+  const getPopulation = ({ tags }: OsmNode) => Number(tags.population) || 0;
+  const [largest] = [...nodes.values()]
+    .filter(({ tags }) => tags.place === 'city' || tags.place === 'town')
+    .sort((left, right) => getPopulation(right) - getPopulation(left));
+  return largest?.tags.name;
+}
+
+function formatDirectoryName(directory: string): string {
+  const name = path.basename(directory);
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+async function readCityDirectory(directory: string): Promise<DevCity> {
   const findFile = (...names: string[]) =>
     names.map(name => path.join(directory, name)).find(existsSync);
 
@@ -23,11 +40,12 @@ function findCityFiles(directory: string): DevCity {
       `CITY_DATA_DIRECTORY ${directory} holds neither gtfs.zip nor gtfs/`
     );
   }
-  const directoryName = path.basename(directory);
+  const osmPath = findFile('streets.osm.pbf', 'streets.osm');
+  const cityName = osmPath && (await readCityName(osmPath));
   return {
-    name: directoryName.charAt(0).toUpperCase() + directoryName.slice(1),
+    name: cityName ?? formatDirectoryName(directory),
     gtfsPath,
-    osmPath: findFile('streets.osm.pbf', 'streets.osm'),
+    osmPath,
     parkingZonesPath: findFile('parking-zones.geojson'),
   };
 }
@@ -36,7 +54,7 @@ function findCityFiles(directory: string): DevCity {
 export async function prepareCity(): Promise<DevCity> {
   const directory = process.env.CITY_DATA_DIRECTORY;
   return directory
-    ? findCityFiles(
+    ? readCityDirectory(
         resolveInputPath(directory, 'CITY_DATA_DIRECTORY=<directory>')
       )
     : writeSampleTown(path.join(os.tmpdir(), 'drumo-sample-town'));
