@@ -16,6 +16,7 @@ import {
   listTripStopTimes,
 } from '../../src/planner/timetable/trips.js';
 import { createSeededRandom } from '../../test/support/seededRandom.js';
+import { formatGtfsTime } from '../formatGtfsTime.js';
 
 /** A vehicle reports this long before its trip starts and after it should end. */
 const TRACKING_MARGIN_SECONDS = 10 * 60;
@@ -42,12 +43,6 @@ function isUnderWay(timetable: Timetable, run: TripRun, now: Date): boolean {
     seconds >= startSeconds - TRACKING_MARGIN_SECONDS &&
     seconds <= endSeconds + TRACKING_MARGIN_SECONDS
   );
-}
-
-function formatGtfsTime(seconds: number): string {
-  return [seconds / 3600, (seconds / 60) % 60, seconds % 60]
-    .map(part => String(Math.floor(part)).padStart(2, '0'))
-    .join(':');
 }
 
 function createTripUpdate(

@@ -67,12 +67,12 @@ function nameSideStreets(streets: Street[]) {
   }
 }
 
-/** Finds the streets around `center` by casting rays from it. */
-function traceBlock(network: StreetNetwork, center: Point): Point[] {
+/** Finds the streets around `centre` by casting rays from it. */
+function traceBlock(network: StreetNetwork, centre: Point): Point[] {
   return Array.from({ length: BLOCK_RAY_COUNT }, (_, index) => {
     const heading = (2 * Math.PI * index) / BLOCK_RAY_COUNT;
-    const to = movePoint(center, heading, MAX_BLOCK_RADIUS_METRES);
-    return network.listCrossings({ from: center, to })[0]?.point ?? to;
+    const to = movePoint(centre, heading, MAX_BLOCK_RADIUS_METRES);
+    return network.listCrossings({ from: centre, to })[0]?.point ?? to;
   });
 }
 

@@ -1,5 +1,6 @@
 // The town's timetable: every line runs day and night, on every date.
 import { stringify } from 'csv-stringify/sync';
+import { formatGtfsTime } from '../../formatGtfsTime.js';
 import { TOWN_NAME, type Town } from './generateTown.js';
 import { LINE_PLANS, STATION_NAMES } from './plan/busNetwork.js';
 import { toCoordinates } from './planeGeometry.js';
@@ -33,12 +34,6 @@ const CALENDAR = {
   end_date: '20991231',
 };
 
-function formatTime(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60, 0]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
-}
-
 function listStartMinutes({ line, directionId }: LineDirection): number[] {
   const { headwayMinutes } = line;
   // Staggers the lines, so that they do not all leave at the same minute.
@@ -70,7 +65,7 @@ function createTrip(direction: LineDirection, startMinutes: number) {
     },
     stopTimeRows: direction.calls.map(({ platform, distanceMetres }, index) => {
       const rideMinutes = Math.round(distanceMetres / BUS_METRES_PER_MINUTE);
-      const time = formatTime(startMinutes + rideMinutes);
+      const time = formatGtfsTime((startMinutes + rideMinutes) * 60);
       return {
         trip_id: tripId,
         arrival_time: time,
@@ -115,8 +110,8 @@ function listRouteRows() {
     route_short_name: line.name,
     route_long_name: `${line.viaStops[0]} – ${line.viaStops.at(-1)}`,
     route_type: 3,
-    route_color: line.color,
-    route_text_color: line.textColor,
+    route_color: line.colour,
+    route_text_color: line.textColour,
   }));
 }
 

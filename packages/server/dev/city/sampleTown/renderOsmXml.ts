@@ -93,8 +93,8 @@ export function renderOsmXml(town: Town): string {
   }
 
   addNode(MAIN_SQUARE, { place: 'city', name: TOWN_NAME });
-  for (const { center, name } of DISTRICTS) {
-    addNode(center, { place: 'suburb', name });
+  for (const { centre, name } of DISTRICTS) {
+    addNode(centre, { place: 'suburb', name });
   }
   const wayLines = listWays(town).map(({ tags, points }, wayIndex) => {
     const references = points

@@ -28,8 +28,8 @@ export const STATION_NAMES = ['Piața Unirii', 'Gara'];
 
 export interface LinePlan {
   name: string;
-  color: string;
-  textColor: string;
+  colour: string;
+  textColour: string;
   headwayMinutes: number;
   /** The line takes the shortest way through these and calls at every stop on it. */
   viaStops: string[];
@@ -37,14 +37,14 @@ export interface LinePlan {
 
 // prettier-ignore
 export const LINE_PLANS: LinePlan[] = [
-  { name: '1', color: 'FFD500', textColor: '000000', headwayMinutes: 8, viaStops: ['Cramă', 'Piața Unirii', 'Gara'] },
-  { name: '2', color: '00A651', textColor: '000000', headwayMinutes: 10, viaStops: ['Sere', 'Piața Unirii', 'Avram Iancu', 'Bariera Clujului'] },
-  { name: '3', color: 'D92D20', textColor: 'FFFFFF', headwayMinutes: 10, viaStops: ['Grădina Zoologică', 'Muzeul de Istorie', 'Piața Unirii', 'Arin Plaza'] },
-  { name: '4', color: '7A3FC4', textColor: 'FFFFFF', headwayMinutes: 12, viaStops: ['Gara', 'Steagu', 'Stadion', 'Universitate'] },
-  { name: '5', color: 'FF8A1F', textColor: '000000', headwayMinutes: 15, viaStops: ['Uzina Mecanică', 'Tribunal', 'Bibliotecă', 'Grădina Zoologică'] },
-  { name: '6', color: '00B3A4', textColor: '000000', headwayMinutes: 15, viaStops: ['Gara', 'Depou', 'Spitalul Județean', 'Stadion'] },
-  { name: '7', color: '0B57B7', textColor: 'FFFFFF', headwayMinutes: 12, viaStops: ['Bariera Clujului', 'Tribunal', 'Arin Plaza'] },
-  { name: '8', color: 'C9187A', textColor: 'FFFFFF', headwayMinutes: 12, viaStops: ['Spitalul Județean', 'Piața Unirii', 'Hanul Morarilor', 'Decebal', 'Gara'] },
-  { name: '12', color: '6CCBEA', textColor: '000000', headwayMinutes: 15, viaStops: ['Ștrand', 'Muzeul de Artă', 'Parcul Trandafirilor', 'Universitate'] },
-  { name: '14', color: '8C5A2B', textColor: 'FFFFFF', headwayMinutes: 20, viaStops: ['Gara', 'Cimitirul Eroilor', 'Teatrul Municipal', 'Bibliotecă', 'Stadion', 'Sere'] },
+  { name: '1', colour: 'FFD500', textColour: '000000', headwayMinutes: 8, viaStops: ['Cramă', 'Piața Unirii', 'Gara'] },
+  { name: '2', colour: '00A651', textColour: '000000', headwayMinutes: 10, viaStops: ['Sere', 'Piața Unirii', 'Avram Iancu', 'Bariera Clujului'] },
+  { name: '3', colour: 'D92D20', textColour: 'FFFFFF', headwayMinutes: 10, viaStops: ['Grădina Zoologică', 'Muzeul de Istorie', 'Piața Unirii', 'Arin Plaza'] },
+  { name: '4', colour: '7A3FC4', textColour: 'FFFFFF', headwayMinutes: 12, viaStops: ['Gara', 'Steagu', 'Stadion', 'Universitate'] },
+  { name: '5', colour: 'FF8A1F', textColour: '000000', headwayMinutes: 15, viaStops: ['Uzina Mecanică', 'Tribunal', 'Bibliotecă', 'Grădina Zoologică'] },
+  { name: '6', colour: '00B3A4', textColour: '000000', headwayMinutes: 15, viaStops: ['Gara', 'Depou', 'Spitalul Județean', 'Stadion'] },
+  { name: '7', colour: '0B57B7', textColour: 'FFFFFF', headwayMinutes: 12, viaStops: ['Bariera Clujului', 'Tribunal', 'Arin Plaza'] },
+  { name: '8', colour: 'C9187A', textColour: 'FFFFFF', headwayMinutes: 12, viaStops: ['Spitalul Județean', 'Piața Unirii', 'Hanul Morarilor', 'Decebal', 'Gara'] },
+  { name: '12', colour: '6CCBEA', textColour: '000000', headwayMinutes: 15, viaStops: ['Ștrand', 'Muzeul de Artă', 'Parcul Trandafirilor', 'Universitate'] },
+  { name: '14', colour: '8C5A2B', textColour: 'FFFFFF', headwayMinutes: 20, viaStops: ['Gara', 'Cimitirul Eroilor', 'Teatrul Municipal', 'Bibliotecă', 'Stadion', 'Sere'] },
 ];

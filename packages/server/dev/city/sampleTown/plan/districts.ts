@@ -11,27 +11,27 @@ const LAYOUTS = {
 
 interface District {
   name: string;
-  center: Point;
+  centre: Point;
   radius: number;
   layout: (typeof LAYOUTS)[keyof typeof LAYOUTS];
 }
 
 // prettier-ignore
 export const DISTRICTS: District[] = [
-  { name: 'Centrul Vechi', center: [-40, -190], radius: 620, layout: LAYOUTS.oldTown },
-  { name: 'Centrul Civic', center: [120, 900], radius: 640, layout: LAYOUTS.flats },
-  { name: 'Zăvoi', center: [-1000, 130], radius: 620, layout: LAYOUTS.houses },
-  { name: 'Viile Vechi', center: [-1800, -160], radius: 620, layout: LAYOUTS.houses },
-  { name: 'Grădiște', center: [-980, 1020], radius: 600, layout: LAYOUTS.houses },
-  { name: 'Prund', center: [-1750, 1200], radius: 430, layout: LAYOUTS.houses },
-  { name: 'Steagu', center: [1150, 680], radius: 680, layout: LAYOUTS.flats },
-  { name: 'Orizont', center: [1800, 40], radius: 560, layout: LAYOUTS.flats },
-  { name: 'Morarilor', center: [1000, -120], radius: 540, layout: LAYOUTS.houses },
-  { name: 'Tineretului', center: [520, -800], radius: 560, layout: LAYOUTS.flats },
-  { name: 'Lunca', center: [1380, -1050], radius: 560, layout: LAYOUTS.houses },
-  { name: 'Dumbrava', center: [-230, -1130], radius: 680, layout: LAYOUTS.houses },
-  { name: 'Sub Cetate', center: [-1180, -720], radius: 540, layout: LAYOUTS.houses },
-  { name: 'Zona Industrială', center: [1150, 1690], radius: 500, layout: LAYOUTS.industry },
+  { name: 'Centrul Vechi', centre: [-40, -190], radius: 620, layout: LAYOUTS.oldTown },
+  { name: 'Centrul Civic', centre: [120, 900], radius: 640, layout: LAYOUTS.flats },
+  { name: 'Zăvoi', centre: [-1000, 130], radius: 620, layout: LAYOUTS.houses },
+  { name: 'Viile Vechi', centre: [-1800, -160], radius: 620, layout: LAYOUTS.houses },
+  { name: 'Grădiște', centre: [-980, 1020], radius: 600, layout: LAYOUTS.houses },
+  { name: 'Prund', centre: [-1750, 1200], radius: 430, layout: LAYOUTS.houses },
+  { name: 'Steagu', centre: [1150, 680], radius: 680, layout: LAYOUTS.flats },
+  { name: 'Orizont', centre: [1800, 40], radius: 560, layout: LAYOUTS.flats },
+  { name: 'Morarilor', centre: [1000, -120], radius: 540, layout: LAYOUTS.houses },
+  { name: 'Tineretului', centre: [520, -800], radius: 560, layout: LAYOUTS.flats },
+  { name: 'Lunca', centre: [1380, -1050], radius: 560, layout: LAYOUTS.houses },
+  { name: 'Dumbrava', centre: [-230, -1130], radius: 680, layout: LAYOUTS.houses },
+  { name: 'Sub Cetate', centre: [-1180, -720], radius: 540, layout: LAYOUTS.houses },
+  { name: 'Zona Industrială', centre: [1150, 1690], radius: 500, layout: LAYOUTS.industry },
 ];
 
 /** Returns undefined outside the town. */
@@ -39,7 +39,7 @@ export function findDistrict(point: Point): District | undefined {
   let nearestDistrict: District | undefined;
   let nearestRatio = 1;
   for (const district of DISTRICTS) {
-    const ratio = getDistance(point, district.center) / district.radius;
+    const ratio = getDistance(point, district.centre) / district.radius;
     if (ratio < nearestRatio) {
       nearestDistrict = district;
       nearestRatio = ratio;
