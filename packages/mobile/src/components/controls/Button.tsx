@@ -4,6 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radius, sizes, spacing, TONE_COLORS, useTheme } from '../../theme';
 import { Icon, type IconGlyph, type IconWeight } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -20,6 +21,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
+  /** Omitted with large text, where the label needs the width. */
   icon?: IconGlyph;
   iconWeight?: IconWeight;
   isCompact?: boolean;
@@ -42,6 +44,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = isDisabled
     ? TONE_COLORS.muted
     : VARIANT_COLORS[variant];
@@ -60,7 +63,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isLargeText && (
         <Icon icon={icon} size={20} color={foreground} weight={iconWeight} />
       )}
       <Text

@@ -1,13 +1,14 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
+import { FooterFade } from '../layout/FooterFade';
 import { Row } from '../layout/Row';
 
 export interface SheetContentProps {
@@ -20,6 +21,7 @@ export interface SheetContentProps {
   isDismissible?: boolean;
   /** Fills the screen and does not scroll, for a web view or a long list. */
   isFullHeight?: boolean;
+  /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -34,7 +36,11 @@ function SheetLayout({
   children,
 }: SheetContentProps) {
   const { t } = useTranslation();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.l);
+  const backgroundColor = useTheme().colors.background;
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.l);
+  // The sheet takes its height from the content, which reserves the footer's.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = footer ? footerHeight + spacing.m : bottomInset;
   const contentStyle = [styles.content, { paddingBottom }];
 
   const content = (
@@ -59,20 +65,36 @@ function SheetLayout({
         />
       </Row>
       {children}
-      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </>
   );
 
-  if (isFullHeight)
-    return <View style={[styles.fill, contentStyle]}>{content}</View>;
-
   return (
-    <BottomSheetScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
-    >
-      {content}
-    </BottomSheetScrollView>
+    <View style={styles.fill}>
+      {isFullHeight ? (
+        <View style={[styles.fill, contentStyle]}>{content}</View>
+      ) : (
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
+          {content}
+        </BottomSheetScrollView>
+      )}
+      {Boolean(footer) && (
+        <View
+          style={[
+            styles.footer,
+            { backgroundColor, paddingBottom: bottomInset },
+          ]}
+          onLayout={({ nativeEvent }) =>
+            setFooterHeight(nativeEvent.layout.height)
+          }
+        >
+          <FooterFade />
+          {footer}
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -82,5 +104,13 @@ export const SheetContent = memo(SheetLayout, (_, next) => !next.isOpen);
 const styles = StyleSheet.create({
   content: { gap: spacing.m, paddingHorizontal: spacing.screen },
   fill: { flex: 1 },
-  footer: { gap: spacing.s, marginTop: spacing.xs },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: spacing.s,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.screen,
+  },
 });

@@ -25,7 +25,7 @@ export function ToastHost() {
   return toast && <ToastCard toast={toast} />;
 }
 
-/** Keeps the toast clear of the tab bar, a footer button and a sheet's controls. */
+/** Keeps the toast clear of the tab bar, a stack screen's footer and a sheet's controls. */
 function useToastPosition() {
   const insets = useSafeAreaInsets();
   const hasOpenSheet = useAppStore(
@@ -35,8 +35,7 @@ function useToastPosition() {
   return hasOpenSheet
     ? { top: insets.top + spacing.s }
     : {
-        bottom:
-          Math.max(insets.bottom, spacing.m) + sizes.button + spacing.screen,
+        bottom: Math.max(insets.bottom + spacing.xs, spacing.m) + sizes.button,
       };
 }
 
@@ -79,6 +78,8 @@ function ToastCard({ toast }: { toast: Toast }) {
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   container: { position: 'absolute', left: spacing.l, right: spacing.l },
   toast: {
+    // Covers a tab screen's footer button completely.
+    minHeight: sizes.button + spacing.m,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.m,

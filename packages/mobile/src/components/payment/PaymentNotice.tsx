@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,14 +39,8 @@ function describeProblem(
   return undefined;
 }
 
-/** Shows what holds the payment up, or else `note`. */
-export function PaymentNotice({
-  payment,
-  note,
-}: {
-  payment: Payment;
-  note?: string;
-}) {
+/** Shows what blocks or delays the payment. */
+export function PaymentNotice({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
@@ -66,6 +59,5 @@ export function PaymentNotice({
       />
     );
   }
-  if (problem) return <Banner {...problem} />;
-  return note ? <Banner icon={ClockIcon} message={note} /> : null;
+  return problem ? <Banner {...problem} /> : null;
 }

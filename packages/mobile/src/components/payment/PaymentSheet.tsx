@@ -1,7 +1,9 @@
 // The one sheet in which anything is paid for. `usePayment` holds its state.
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../overlays/Sheet';
+import { Banner } from '../states/Banner';
 import { CardChoice } from './CardChoice';
 import { CardForm } from './CardForm';
 import { HostedPage } from './HostedPage';
@@ -67,10 +69,11 @@ export function PaymentSheet({ payment, header, note }: PaymentSheetProps) {
       footer={<PaymentActions payment={payment} />}
       {...sheetProps}
     >
+      <PaymentNotice payment={payment} />
       {header}
       <OrderSummary lines={purchase.lines} vat={vat} totalMinor={totalMinor} />
       <PaymentCard payment={payment} />
-      <PaymentNotice payment={payment} note={note} />
+      {note !== undefined && <Banner icon={ClockIcon} message={note} />}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { createStylesHook, spacing } from '../../theme';
+import { FooterFade } from '../layout/FooterFade';
 
 export interface ScreenProps {
   header?: ReactNode;
@@ -57,6 +58,7 @@ export function Screen({
             { paddingBottom: Math.max(bottomInset, spacing.m) },
           ]}
         >
+          {hasTabBar && <FooterFade />}
           {footer}
         </View>
       )}
