@@ -3,10 +3,12 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ro } from 'date-fns/locale/ro';
 import { parseISO } from 'date-fns/parseISO';
-import { getEpochMs, padTwoDigits, type Instant } from './time';
+import { getEpochMs, HOUR_MS, padTwoDigits, type Instant } from './time';
 
 const DATE_LOCALES = { en: enGB, ro };
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+/** A clock time this far ahead is unambiguous, also across midnight. */
+const MAX_DATELESS_OFFSET_MS = 4 * HOUR_MS;
 
 export function createCityTimeFormatters(
   language: keyof typeof DATE_LOCALES,
@@ -39,7 +41,7 @@ export function createCityTimeFormatters(
   }
 
   /** `11 Jan`, or another date-fns `pattern` without time fields. */
-  function formatDate(instant: Instant, pattern = 'd MMM'): string {
+  function formatDate(instant: Instant, pattern = 'd\u00a0MMM'): string {
     const locale = DATE_LOCALES[language];
     return format(parseISO(getCityDate(instant)), pattern, { locale });
   }
@@ -65,9 +67,11 @@ export function createCityTimeFormatters(
     return `${formatDate(instant)}, ${formatTime(instant)}`;
   }
 
-  /** `09:28` on the city date of `reference`, otherwise `11 Jan, 09:28`. */
+  /** `09:28` on the city date of `reference` or soon after it, otherwise `11 Jan, 09:28`. */
   function formatShortDateTime(instant: Instant, reference: Instant): string {
-    return getCityDate(instant) === getCityDate(reference)
+    const offsetMs = getEpochMs(instant) - getEpochMs(reference);
+    const isSoon = offsetMs >= 0 && offsetMs <= MAX_DATELESS_OFFSET_MS;
+    return isSoon || getCityDate(instant) === getCityDate(reference)
       ? formatTime(instant)
       : formatDateTime(instant);
   }

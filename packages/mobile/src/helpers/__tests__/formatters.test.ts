@@ -7,10 +7,10 @@ const english = createQuantityFormatters('en');
 const cityTime = createCityTimeFormatters('en', 'Europe/Bucharest');
 
 it.each([
-  ['en', 600, '6.00 RON'],
-  ['ro', 600, '6,00 RON'],
-  ['en', 123_405, '1,234.05 RON'],
-  ['ro', 123_405, '1.234,05 RON'],
+  ['en', 600, '6.00\u00a0RON'],
+  ['ro', 600, '6,00\u00a0RON'],
+  ['en', 123_405, '1,234.05\u00a0RON'],
+  ['ro', 123_405, '1.234,05\u00a0RON'],
 ])('formats money in %s: %i as %s', (language, amountMinor, expected) => {
   expect(createQuantityFormatters(language).formatMoney(amountMinor)).toBe(
     expected
@@ -18,18 +18,18 @@ it.each([
 });
 
 it.each([
-  [544, '540 m'],
-  [996, '1.0 km'],
-  [2840, '2.8 km'],
-  [14_200, '14 km'],
+  [544, '540\u00a0m'],
+  [996, '1.0\u00a0km'],
+  [2840, '2.8\u00a0km'],
+  [14_200, '14\u00a0km'],
 ])('formats %i metres as %s', (metres, expected) => {
   expect(english.formatDistance(metres)).toBe(expected);
 });
 
 it.each([
-  [45, '45 min'],
-  [120, '2 h'],
-  [75, '1 h 15 min'],
+  [45, '45\u00a0min'],
+  [120, '2\u00a0h'],
+  [75, '1\u00a0h 15\u00a0min'],
 ])('formats %i minutes as %s', (minutes, expected) => {
   expect(english.formatDuration(minutes)).toBe(expected);
 });
@@ -43,9 +43,9 @@ it.each([
 });
 
 it.each([
-  ['2027-01-11T22:05:00Z', '12 Jan, 00:05'],
-  ['2027-03-28T00:59:00Z', '28 Mar, 02:59'],
-  ['2027-03-28T01:00:00Z', '28 Mar, 04:00'],
+  ['2027-01-11T22:05:00Z', '12\u00a0Jan, 00:05'],
+  ['2027-03-28T00:59:00Z', '28\u00a0Mar, 02:59'],
+  ['2027-03-28T01:00:00Z', '28\u00a0Mar, 04:00'],
 ])('formats %s in city time as %s', (instant, expected) => {
   expect(cityTime.formatDateTime(instant)).toBe(expected);
 });
@@ -54,6 +54,15 @@ it('omits the date of a time on the reference day', () => {
   expect(
     cityTime.formatShortDateTime('2027-01-11T08:28:00Z', '2027-01-11')
   ).toBe('10:28');
+});
+
+it.each([
+  ['2027-01-11T22:26:00Z', '00:26'],
+  ['2027-01-12T21:26:00Z', '12\u00a0Jan, 23:26'],
+])('formats %s, seen at 23:26 the day before, as %s', (instant, expected) => {
+  expect(cityTime.formatShortDateTime(instant, '2027-01-11T21:26:00Z')).toBe(
+    expected
+  );
 });
 
 it('does not shift a calendar date by the time zone', () => {
