@@ -33,7 +33,8 @@ export const account = {
     },
     pending: {
       title: 'Confirm your new address',
-      message: '{{email}} takes over once you open the link we sent there.',
+      message:
+        "We'll switch to {{email}} once you open the link we sent there.",
     },
   },
   password: {

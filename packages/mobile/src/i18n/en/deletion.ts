@@ -2,7 +2,7 @@ export const deletion = {
   title: 'Delete my data',
   introduction:
     'Your account closes at once. We wait 14 days, in case you change your mind, and then erase your data for good.',
-  offline: 'Deleting your data needs a connection.',
+  offline: "You're offline. Deleting your data needs a connection.",
   keepAccount: 'Keep my account',
   cleared: {
     title: 'Cleared from this phone at once',
@@ -48,8 +48,7 @@ export const deletion = {
   forfeit: {
     title_one: 'You give up {{count}} paid day',
     title_other: 'You give up {{count}} paid days',
-    message:
-      'Your subscription stops at once, with no refund, and will not renew.',
+    message: "Your pass stops at once, with no refund, and won't renew.",
   },
   unpaidRide: {
     title: 'A bike ride is unpaid: {{amount}}',
@@ -73,7 +72,7 @@ export const deletion = {
   pending: {
     title: 'Your data will be erased on {{date}}',
     message:
-      'You asked us to delete this account. Keep it, and you get everything back, with any paid subscription days that are left.',
+      'You asked us to delete this account. Keep it, and you get everything back, including any paid days left on your pass.',
     withdrawn: 'Your account is back',
   },
 } as const;

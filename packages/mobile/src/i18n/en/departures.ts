@@ -1,6 +1,6 @@
 export const departures = {
   offline:
-    'Departures need a connection. They will load as soon as you are back online.',
+    "Departures need a connection. They'll load as soon as you're back online.",
   status: { live: 'live', scheduled: 'scheduled', cancelled: 'cancelled' },
   vehicles: {
     bus: 'Bus',

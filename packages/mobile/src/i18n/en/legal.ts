@@ -42,7 +42,7 @@ export const legal = {
       },
       cards: {
         heading: 'Cards',
-        body: "You type your card into the payment provider's own form. We keep its brand, last four digits and expiry date, never its full number.",
+        body: "You type your card into the payment processor's own form. We keep its brand, last four digits and expiry date, never its full number.",
       },
       location: {
         heading: 'Location and camera',
@@ -50,7 +50,7 @@ export const legal = {
       },
       recipients: {
         heading: 'Who else sees what',
-        body: "The payment provider handles your payments. Parking wardens can check whether a plate has paid. Neither a ticket's QR code nor the bike operator gets your name. The map is drawn by Apple on iPhone and by Google on Android.",
+        body: "The payment processor handles your payments. Parking wardens can check whether a plate has paid. Neither a ticket's QR code nor the bike operator gets your name. The map is drawn by Apple on iPhone and by Google on Android.",
       },
       deletion: {
         heading: 'Deleting your data',

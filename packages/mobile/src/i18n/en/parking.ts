@@ -4,7 +4,7 @@ export const parking = {
     choose: 'Choose a vehicle',
     add: 'Add a plate',
     addFirst: 'Add a plate first',
-    addHint: 'Wardens check your payment by it.',
+    addHint: 'Wardens check payment by plate.',
     parked: 'Already parked',
     changeLabel: 'Vehicle {{plate}}. Change',
   },
@@ -47,7 +47,7 @@ export const parking = {
     offline: "You're offline. Paying for parking needs a connection.",
     needsConnection: 'Paying for parking needs a connection.',
     orderLine: 'Parking, {{duration}}',
-    fineWarning: 'Check both: a wrong one can mean a fine.',
+    fineWarning: 'Check the plate and zone to avoid a fine.',
     endNote: 'Starts now and runs until {{time}}.',
   },
   pending: {

@@ -95,7 +95,7 @@ export const plan = {
     bikes_other: '{{count}} bikes here',
     docks_one: '{{count}} free dock at the end',
     docks_other: '{{count}} free docks at the end',
-    bikeCost: 'Bike hire: about {{price}} in all',
+    bikeCost: 'Bike rental: about {{price}} in total',
     findBike: 'Find bike',
   },
   ticket: {

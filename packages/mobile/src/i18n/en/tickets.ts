@@ -44,8 +44,8 @@ export const tickets = {
     buyTickets_other: 'Buy {{count}} tickets',
     buyPass: 'Buy pass',
     showOwnPass: 'You have this pass · Show it',
-    validityNote_one: 'Starts now and ends at about {{time}}.',
-    validityNote_other: 'They start now and end at about {{time}}.',
+    validityNote_one: 'Valid from now until {{time}}.',
+    validityNote_other: 'Each is valid from now until {{time}}.',
     renewalNote_one: 'Starts today and renews every day. Cancel any time.',
     renewalNote_other:
       'Starts today and renews every {{count}} days. Cancel any time.',
@@ -75,7 +75,7 @@ export const tickets = {
     validUntil: 'Valid until',
     worksOffline: 'Saved on this phone. Works offline.',
     ended: {
-      expired: 'Its time has run out. Buy a new one before you board.',
+      expired: 'Buy a new one before you board.',
       refunded: 'The money goes back to the card you paid with.',
       cancelled: 'This pass has ended and no longer renews.',
     },

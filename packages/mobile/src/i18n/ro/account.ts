@@ -19,8 +19,8 @@ export const account: RomanianTexts<typeof en.account> = {
   theme: {
     title: 'Temă',
     system: 'Sistem',
-    light: 'Deschisă',
-    dark: 'Închisă',
+    light: 'Luminoasă',
+    dark: 'Întunecată',
   },
   profile: {
     title: 'Profil',
@@ -66,12 +66,12 @@ export const account: RomanianTexts<typeof en.account> = {
   vehicles: {
     title: 'Vehicule',
     add: 'Adaugă un vehicul',
-    emptyTitle: 'Niciun vehicul încă',
+    emptyTitle: 'Încă nu ai vehicule',
     emptyMessage:
-      'Salvează numărul mașinii și plătești parcarea în câteva secunde.',
+      'Salvează numărul mașinii ca să plătești parcarea în câteva secunde.',
     plate: 'Număr de înmatriculare',
     plateHint: 'Românesc sau străin, cu sau fără spații.',
-    plateInvalid: 'Numărul are între 4 și 10 litere și cifre.',
+    plateInvalid: 'Scrie între 4 și 10 litere și cifre.',
     label: 'Denumire (opțional)',
     labelInvalid: 'Folosește cel mult 40 de caractere.',
     remove: 'Șterge {{plate}}',

@@ -23,7 +23,7 @@ export const auth: RomanianTexts<typeof en.auth> = {
       parking: 'Apoi te ducem înapoi la parcare.',
       confirmEmail: 'Apoi îți confirmăm adresa.',
       expired:
-        'Sesiunea a expirat. Intră în cont și continui de unde ai rămas.',
+        'Sesiunea a expirat. Intră în cont ca să continui de unde ai rămas.',
     },
     forgotPassword: 'Ai uitat-o?',
     useLink: 'Trimite-mi un link pe e-mail',

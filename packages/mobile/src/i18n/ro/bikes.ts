@@ -24,7 +24,7 @@ export const bikes: RomanianTexts<typeof en.bikes> = {
       'Ești offline. Ai nevoie de internet ca să deblochezi și să vezi date la zi.',
     emptyTitle: 'Încă nu sunt stații de biciclete',
     emptyMessage: 'Deocamdată nu se pot închiria biciclete în acest oraș.',
-    emptyAction: 'Planifică o călătorie',
+    emptyAction: 'Caută un traseu',
   },
   station: {
     bikes_one: 'bicicletă',
@@ -33,7 +33,7 @@ export const bikes: RomanianTexts<typeof en.bikes> = {
     docks_one: 'loc liber',
     docks_few: 'locuri libere',
     docks_other: 'de locuri libere',
-    updatedNow: 'actualizat chiar acum',
+    updatedNow: 'actualizat acum',
     updatedAgo: 'actualizat acum {{age}}',
     outdated: 'datele pot fi vechi',
     closed: 'închisă',
@@ -142,7 +142,7 @@ export const bikes: RomanianTexts<typeof en.bikes> = {
     unlockFee: 'Taxă de deblocare',
     minutes: '{{minuteCount}} min × {{rate}}',
     receipt: 'Vezi chitanța',
-    charging: 'Procesăm plata…',
+    charging: 'Se confirmă plata…',
     paid: 'Ai plătit. Poți închiria din nou.',
     pay: 'Plătește {{amount}}',
     offline: 'Ești offline. Ai nevoie de internet pentru plăți și chitanțe.',
@@ -160,7 +160,7 @@ export const bikes: RomanianTexts<typeof en.bikes> = {
   },
   history: {
     title: 'Cursele tale',
-    emptyTitle: 'Încă nu ai nicio cursă',
+    emptyTitle: 'Încă nu ai curse',
     emptyMessage: 'Cursele și chitanțele lor vor apărea aici.',
     emptyAction: 'Găsește o bicicletă',
   },
@@ -169,12 +169,12 @@ export const bikes: RomanianTexts<typeof en.bikes> = {
 export const bikesErrors: RomanianTexts<typeof en.bikesErrors> = {
   bike_stations_unavailable: {
     title: 'Nu putem încărca stațiile',
-    message: 'Operatorul de biciclete nu răspunde. Încearcă din nou în curând.',
+    message: 'Operatorul de biciclete nu răspunde. Încearcă puțin mai târziu.',
   },
   bike_operator_unavailable: {
     title: 'Operatorul de biciclete nu răspunde',
     message:
-      'Încearcă din nou în curând. Plătești doar până când bicicleta ajunge în suport.',
+      'Încearcă puțin mai târziu. Plătești doar până când bicicleta ajunge în suport.',
   },
   bike_in_use: {
     title: 'Bicicleta este la altcineva',

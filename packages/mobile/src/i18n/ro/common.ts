@@ -31,7 +31,7 @@ export const common: RomanianTexts<typeof en.common> = {
   offline: {
     title: 'Ești offline',
     message: 'Se încarcă imediat ce ai din nou internet.',
-    form: 'Ești offline. Pentru asta ai nevoie de internet.',
+    form: 'Ești offline. Ai nevoie de internet ca să continui.',
   },
   guest: {
     title: 'Intră în cont ca să continui',
@@ -44,8 +44,8 @@ export const common: RomanianTexts<typeof en.common> = {
   discard: {
     title: 'Renunți la ce ai scris?',
     message: 'Modificările nu au fost salvate.',
-    confirm: 'Renunță',
-    cancel: 'Continuă editarea',
+    confirm: 'Da, renunț',
+    cancel: 'Continuă să scrii',
   },
   crash: {
     title: 'Ceva n-a mers bine',
@@ -73,7 +73,7 @@ export const commonErrors: RomanianTexts<typeof en.commonErrors> = {
     message: 'Deblochează sau repornește telefonul, apoi încearcă din nou.',
   },
   unknown: {
-    title: 'Nu a mers',
+    title: 'Nu a funcționat',
     message: 'Încearcă din nou. Dacă se repetă, actualizează aplicația.',
   },
   invalid_request: {
@@ -82,7 +82,7 @@ export const commonErrors: RomanianTexts<typeof en.commonErrors> = {
   },
   not_found: {
     title: 'Nu am găsit ce cauți',
-    message: 'Este posibil să nu mai existe.',
+    message: 'Poate că nu mai există.',
   },
   rate_limited: {
     title: 'Prea multe cereri',

@@ -5,7 +5,7 @@ export const deletion: RomanianTexts<typeof en.deletion> = {
   title: 'Șterge-mi datele',
   introduction:
     'Contul se închide imediat. Așteptăm 14 zile, în caz că te răzgândești, apoi îți ștergem datele definitiv.',
-  offline: 'Ca să îți ștergi datele ai nevoie de internet.',
+  offline: 'Ești offline. Ai nevoie de internet ca să îți ștergi datele.',
   keepAccount: 'Păstrează contul',
   cleared: {
     title: 'Dispar imediat de pe telefon',
@@ -67,7 +67,7 @@ export const deletion: RomanianTexts<typeof en.deletion> = {
     action: 'Plătește cursa',
   },
   confirm: {
-    title: 'Îți ștergem datele?',
+    title: 'Îți ștergi datele?',
     message:
       'Vei ieși acum din cont pe toate dispozitivele. După 14 zile, nu mai putem recupera nimic.',
     action: 'Da, șterge datele',
@@ -75,7 +75,7 @@ export const deletion: RomanianTexts<typeof en.deletion> = {
   requested: {
     title: 'Am primit cererea ta',
     message:
-      'Ai ieșit din cont, iar datele de pe telefon au fost șterse. Pe restul le ștergem pe {{date}}. Îți trimitem detaliile pe e-mail.',
+      'Ai ieșit din cont, iar datele de pe telefon au fost șterse. Restul datelor se șterg pe {{date}}. Îți trimitem detaliile pe e-mail.',
     withdrawal: 'Te-ai răzgândit? Intră în cont până atunci ca să îl păstrezi.',
   },
   pending: {

@@ -56,14 +56,14 @@ export const departures: RomanianTexts<typeof en.departures> = {
     atTime: 'la {{time}}',
     tomorrow: 'mâine',
     late: 'întârzie {{minutes}} min',
-    early: '{{minutes}} min în avans',
+    early: '{{minutes}} min mai devreme',
     platform: 'Peronul {{code}}',
   },
   board: {
     updatedNow: 'Actualizat acum',
     updatedSeconds: 'Actualizat acum {{seconds}} s',
     updatedDuration: 'Actualizat acum {{duration}}',
-    refreshFailed: 'Nu am putut actualiza aceste ore.',
+    refreshFailed: 'Nu am putut actualiza orele.',
     endOfDay: 'Azi nu mai sunt plecări. Acestea sunt următoarele.',
     noServiceTitle: 'Nu mai sunt plecări',
     noServiceMessage:

@@ -5,9 +5,9 @@ export const parking: RomanianTexts<typeof en.parking> = {
   vehicle: {
     title: 'Vehicul',
     choose: 'Alege vehiculul',
-    add: 'Adaugă un număr',
+    add: 'Adaugă un vehicul',
     addFirst: 'Adaugă numărul mașinii',
-    addHint: 'După el se verifică plata.',
+    addHint: 'Plata se verifică după număr.',
     parked: 'Deja parcat',
     changeLabel: 'Vehicul {{plate}}. Schimbă',
   },
@@ -50,7 +50,7 @@ export const parking: RomanianTexts<typeof en.parking> = {
     offline: 'Ești offline. Ai nevoie de internet ca să plătești parcarea.',
     needsConnection: 'Ai nevoie de internet ca să plătești parcarea.',
     orderLine: 'Parcare, {{duration}}',
-    fineWarning: 'Verifică-le, ca să nu iei amendă.',
+    fineWarning: 'Verifică numărul și zona, ca să eviți o amendă.',
     endNote: 'Începe acum și ține până la {{time}}.',
   },
   pending: {
@@ -126,7 +126,7 @@ export const parking: RomanianTexts<typeof en.parking> = {
     },
     denied: {
       title: 'Fără memento',
-      hint: 'Permite notificările din Setări.',
+      hint: 'Permite notificările din setări.',
     },
     failed: {
       title: 'Fără memento',
@@ -135,7 +135,7 @@ export const parking: RomanianTexts<typeof en.parking> = {
   },
   history: {
     title: 'Parcări anterioare',
-    emptyTitle: 'Nicio parcare încă',
+    emptyTitle: 'Încă nu ai parcări',
     emptyMessage: 'Parcările încheiate apar aici, cu chitanțele lor.',
     emptyAction: 'Plătește parcarea',
     receipts: 'Chitanțe',
@@ -157,7 +157,7 @@ export const parkingErrors: RomanianTexts<typeof en.parkingErrors> = {
     message: 'Nu ți-am luat bani. Alege o durată mai scurtă.',
   },
   parking_maximum_reached: {
-    title: 'Ai depăși durata maximă a zonei',
+    title: 'Durata depășește limita zonei',
     message: 'Nu ți-am luat bani.',
   },
   parking_session_exists: {

@@ -16,8 +16,8 @@ export const plan: RomanianTexts<typeof en.plan> = {
     expand: 'Extinde panoul',
     collapse: 'Restrânge panoul',
   },
-  from: { label: 'De la', placeholder: 'Alege de unde pleci' },
-  to: { label: 'Până la', placeholder: 'Caută un loc sau o stație' },
+  from: { label: 'Plecare', placeholder: 'Alege de unde pleci' },
+  to: { label: 'Destinație', placeholder: 'Caută un loc sau o stație' },
   home: { label: 'Acasă', edit: 'Schimbă adresa de acasă' },
   work: { label: 'Serviciu', edit: 'Schimbă adresa de la serviciu' },
   modes: {
@@ -33,7 +33,7 @@ export const plan: RomanianTexts<typeof en.plan> = {
     recent: 'Recente',
     clear: 'Șterge',
     clearRecent: 'Șterge căutările recente',
-    hint: 'Poți și să ții apăsat oriunde pe hartă.',
+    hint: 'Poți alege un loc și ținând apăsat pe hartă.',
     emptyTitle: 'Niciun loc găsit',
     emptyMessage:
       'Verifică ce ai scris sau caută o stradă ori o stație din apropiere.',
@@ -74,8 +74,8 @@ export const plan: RomanianTexts<typeof en.plan> = {
     useAllModes: 'Folosește toate modurile',
     changeFrom: 'Schimbă punctul de plecare',
     changeTo: 'Schimbă destinația',
-    leaveNow: 'Pleacă acum',
-    leaveIn: 'Pleacă în {{duration}}',
+    leaveNow: 'Pleci acum',
+    leaveIn: 'Pleci în {{duration}}',
     boarding: '{{time}} de la {{stop}}',
     bikesAt_one: '{{count}} bicicletă la {{station}}',
     bikesAt_few: '{{count}} biciclete la {{station}}',
@@ -92,7 +92,7 @@ export const plan: RomanianTexts<typeof en.plan> = {
     refreshFailed:
       'Nu am putut actualiza orele. S-ar putea să nu mai fie corecte.',
     withdrawn:
-      'Nu mai recomandăm acest traseu. Un autobuz poate fi întârziat sau anulat.',
+      'Nu mai recomandăm acest traseu. Poate că un autobuz întârzie sau a fost anulat.',
     seeOthers: 'Vezi alte trasee',
     walk: 'Pe jos {{duration}} · {{distance}}',
     bike: 'Pedalezi {{duration}} · {{distance}}',

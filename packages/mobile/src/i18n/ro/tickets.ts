@@ -6,9 +6,9 @@ export const tickets: RomanianTexts<typeof en.tickets> = {
   sections: { tickets: 'Bilete', subscriptions: 'Abonamente' },
   status: {
     active: 'Activ',
-    ending: 'Expiră',
+    ending: 'Expiră curând',
     pending: 'În așteptare',
-    past_due: 'Restant',
+    past_due: 'Neplătit',
     expired: 'Expirat',
     refunded: 'Rambursat',
     cancelled: 'Anulat',
@@ -20,9 +20,10 @@ export const tickets: RomanianTexts<typeof en.tickets> = {
   pendingMessage:
     'Încă nu poți călători cu el. Devine valabil imediat ce banca confirmă, așa că nu plăti din nou.',
   empty: {
-    title: 'Niciun bilet încă',
+    title: 'Încă nu ai bilete',
     noneActive: 'Niciun bilet activ',
-    message: 'Biletele cumpărate apar aici și funcționează și fără internet.',
+    message:
+      'Biletele cumpărate apar aici și le poți arăta chiar și fără internet.',
     signIn: 'Ai deja un bilet? Intră în cont',
   },
   sync: {
@@ -50,9 +51,9 @@ export const tickets: RomanianTexts<typeof en.tickets> = {
     buyTickets_other: 'Cumpără {{count}} de bilete',
     buyPass: 'Abonează-te',
     showOwnPass: 'Îl ai deja · Arată abonamentul',
-    validityNote_one: 'Valabil de acum până la circa {{time}}.',
-    validityNote_few: 'Valabile de acum până la circa {{time}}.',
-    validityNote_other: 'Valabile de acum până la circa {{time}}.',
+    validityNote_one: 'Valabil de acum până la {{time}}.',
+    validityNote_few: 'Valabile de acum până la {{time}}.',
+    validityNote_other: 'Valabile de acum până la {{time}}.',
     renewalNote_one:
       'Începe azi și se reînnoiește zilnic. Poți renunța oricând.',
     renewalNote_few:
@@ -85,7 +86,7 @@ export const tickets: RomanianTexts<typeof en.tickets> = {
     validUntil: 'Până la',
     worksOffline: 'Salvat pe telefon. Merge și offline.',
     ended: {
-      expired: 'Timpul s-a scurs. Cumpără unul nou înainte să urci.',
+      expired: 'Cumpără unul nou înainte să urci.',
       refunded: 'Banii se întorc pe cardul cu care ai plătit.',
       cancelled: 'Abonamentul s-a încheiat și nu se mai reînnoiește.',
     },

@@ -12,12 +12,12 @@ export const wallet: RomanianTexts<typeof en.wallet> = {
     pay: 'Plătește {{amount}}',
     chooseCard: 'Alege cardul',
     changeCard: 'Schimbă cardul',
-    challenge: 'Confirmă la bancă',
+    challenge: 'Verificarea băncii',
     processing: 'Se confirmă plata…',
-    retry: 'Încearcă din nou',
+    retry: 'Reîncearcă',
     cancel: 'Anulează plata',
     newPrice: 'Totalul este acum {{amount}}. Încă nu ți-am luat bani.',
-    offline: 'Ești offline. Pentru plată ai nevoie de internet.',
+    offline: 'Ești offline. Ai nevoie de internet ca să plătești.',
     offlineAfterSending:
       'Ești offline. Verificăm plata imediat ce revine conexiunea.',
     unanswered: {
@@ -77,7 +77,7 @@ export const wallet: RomanianTexts<typeof en.wallet> = {
       message: TRY_AGAIN,
     },
     gateway_unavailable: {
-      title: 'Vânzările sunt indisponibile momentan',
+      title: 'Nu putem primi plăți acum',
       message: 'Nu ți-am luat bani și nu s-a cumpărat nimic.',
     },
     not_fulfilled: {
@@ -120,7 +120,7 @@ export const wallet: RomanianTexts<typeof en.wallet> = {
     },
     security:
       'Numărul cardului rămâne la procesatorul de plăți. Drumo nu îl vede niciodată.',
-    emptyTitle: 'Niciun card încă',
+    emptyTitle: 'Încă nu ai carduri',
     emptyMessage:
       'Adaugă un card o singură dată, apoi plătești bilete, parcare și biciclete din două atingeri.',
     offline:
@@ -133,7 +133,7 @@ export const wallet: RomanianTexts<typeof en.wallet> = {
   },
   receipts: {
     title: 'Chitanțe',
-    emptyTitle: 'Nicio chitanță încă',
+    emptyTitle: 'Încă nu ai chitanțe',
     emptyMessage:
       'Aici găsești chitanța fiecărei plăți pentru bilete, parcare și biciclete.',
     types: { parking: 'Parcare', bike: 'Cursă cu bicicleta' },
@@ -164,7 +164,7 @@ export const wallet: RomanianTexts<typeof en.wallet> = {
 
 export const walletErrors: RomanianTexts<typeof en.walletErrors> = {
   sales_unavailable: {
-    title: 'Vânzările sunt indisponibile momentan',
+    title: 'Nu putem primi plăți acum',
     message: 'Nu ți-am luat bani. Încearcă peste câteva minute.',
   },
   price_changed: {

@@ -143,7 +143,7 @@ describe('profile', () => {
     await pressButton('Continue');
 
     expect(
-      await screen.findByText(/new@example.com takes over/)
+      await screen.findByText(/switch to new@example.com/)
     ).toBeOnTheScreen();
   });
 
