@@ -34,25 +34,29 @@ export function PaymentMethodsScreen() {
     );
   }
 
-  const footer = (
-    <Button
-      icon={PlusIcon}
-      label={t('wallet.cards.add')}
-      isDisabled={!isOnline}
-      onPress={() => setIsAdding(true)}
-    />
-  );
+  const hasCards = query.data.length > 0;
+  const addAction = {
+    icon: PlusIcon,
+    label: t('wallet.cards.add'),
+    isDisabled: !isOnline,
+    onPress: () => setIsAdding(true),
+  };
 
   return (
-    <StackScreen title={title} footer={footer} onRefresh={query.refetch}>
+    <StackScreen
+      title={title}
+      footer={hasCards && <Button {...addAction} />}
+      onRefresh={query.refetch}
+    >
       <OfflineBanner message={t('wallet.cards.offline')} />
-      {query.data.length > 0 ? (
+      {hasCards ? (
         <SavedCards cards={query.data} />
       ) : (
         <EmptyState
           icon={CreditCardIcon}
           title={t('wallet.cards.emptyTitle')}
           message={t('wallet.cards.emptyMessage')}
+          action={addAction}
         />
       )}
       <AddCardSheet

@@ -36,6 +36,7 @@ export function ReceiptsScreen() {
 
 function ReceiptList() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { api } = useServices();
   const { formatDate } = useFormatters();
   const query = useInfiniteQuery({
@@ -50,6 +51,11 @@ function ReceiptList() {
       icon={ReceiptIcon}
       title={t('wallet.receipts.emptyTitle')}
       message={t('wallet.receipts.emptyMessage')}
+      action={{
+        label: t('tickets.purchase.title'),
+        variant: 'soft',
+        onPress: () => navigation.navigate('TicketPurchase'),
+      }}
     />
   ) : (
     <QueryFallback query={query} />
