@@ -8,10 +8,12 @@ export function createTestMailer() {
       messages.push(message);
       return Promise.resolve();
     },
-    /** Returns the link in the most recent message to `recipient`. */
+    /** Returns the most recent link that was mailed to `recipient`. */
     getLastLink(recipient: string): URL {
-      const message = messages.findLast(item => item.recipient === recipient);
-      const link = message?.text.match(/https?:\/\/\S+/)?.[0];
+      const link = messages
+        .filter(message => message.recipient === recipient)
+        .flatMap(message => message.text.match(/https?:\/\/\S+/) ?? [])
+        .at(-1);
       if (!link) throw new Error(`No message to ${recipient} has a link`);
       return new URL(link);
     },
