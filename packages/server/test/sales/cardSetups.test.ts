@@ -1,10 +1,12 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { HOUR_MS } from '../../src/helpers/time.js';
 import { removeAllCards } from '../../src/services/cards/removeCards.js';
 import { runInScope } from '../../src/services/orders/runInScope.js';
+import { signInWithLink } from '../account/signInHelpers.js';
 import { createCardEntry } from '../gateway/testCards.js';
 import { it as baseIt } from '../support/fixtures.js';
 import { addCard, deliverWebhooks } from '../support/payments.js';
+import { createUnconfirmedRider } from '../support/riders.js';
 import { listItems } from './salesHelpers.js';
 
 const APPEARANCE = { language: 'ro', theme: 'dark' };
@@ -106,6 +108,23 @@ describe('a card setup', () => {
     await deliverWebhooks(server);
 
     expect(await listItems(rider, '/payment-methods')).toEqual([]);
+  });
+
+  it("is refused if the address's owner signs in during the gateway call", async ({
+    server,
+  }) => {
+    const rider = await createUnconfirmedRider(server);
+    const { createCustomer } = server.paymentGateway;
+    vi.spyOn(server.paymentGateway, 'createCustomer').mockImplementation(
+      async customerRef => {
+        await signInWithLink(server, rider.email);
+        await createCustomer(customerRef);
+      }
+    );
+
+    const response = await rider.post('/card-setups', APPEARANCE);
+
+    expect(response.statusCode).toBe(401);
   });
 
   it('is unavailable while the gateway is down', async ({ server, rider }) => {

@@ -35,7 +35,7 @@ export function registerCardSetupRoutes(api: Api, context: AppContext): void {
       },
     },
     async ({ rider, body }, reply) =>
-      reply.status(201).send(await startCardSetup(context, rider.userId, body))
+      reply.status(201).send(await startCardSetup(context, rider, body))
   );
 
   api.get(

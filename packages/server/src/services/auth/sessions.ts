@@ -139,7 +139,7 @@ export async function findSessionUser(database: Database, sessionId: string) {
   return user;
 }
 
-/** For a change of credentials, whose session may be revoked while the request runs. */
+/** For a change of credentials or cards, whose session may be revoked while the request runs. */
 export async function lockSessionUser(
   transaction: Transaction,
   { userId, sessionId }: Rider

@@ -10,6 +10,7 @@ import {
 } from '../../errors/ApiError.js';
 import type { CardSetupRequest } from '../../integrations/payments/PaymentGateway.js';
 import { generateProviderRef } from '../../integrations/payments/providerRefs.js';
+import { lockSessionUser, type Rider } from '../auth/sessions.js';
 import type { PaymentContext } from '../orders/OrderFulfilment.js';
 import { runInScope } from '../orders/runInScope.js';
 import { lockUser } from '../users/userLocks.js';
@@ -47,10 +48,11 @@ async function createGatewayForm(
 
 export async function startCardSetup(
   context: PaymentContext,
-  userId: string,
+  rider: Rider,
   appearance: PageAppearance
 ) {
-  const { database, config, clock } = context;
+  const { database, config } = context;
+  const { userId } = rider;
   if ((await listCards(database, userId)).length >= MAX_CARD_COUNT) {
     throw new ConflictError(
       'card_limit_reached',
@@ -64,18 +66,21 @@ export async function startCardSetup(
     currency: CURRENCY,
     pageOptions: buildPageOptions(config, appearance),
   });
-  const setup = await database
-    .insertInto('cardSetups')
-    .values({
-      ...appearance,
-      userId,
-      providerRef,
-      gatewayFormUrl,
-      status: 'pending',
-      createdAt: clock.getCurrentTime(),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const setup = await runInScope(context, async ({ transaction, now }) => {
+    await lockSessionUser(transaction, rider);
+    return transaction
+      .insertInto('cardSetups')
+      .values({
+        ...appearance,
+        userId,
+        providerRef,
+        gatewayFormUrl,
+        status: 'pending',
+        createdAt: now,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
   return describeCardSetup(config, setup);
 }
 
