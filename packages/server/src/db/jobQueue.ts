@@ -16,19 +16,24 @@ interface JobOptions {
   jobKey?: string;
 }
 
-/** Queues a job. In a transaction, the job exists only if it commits. */
+/**
+ * Queues a job, replacing one of the same type and payload that has not
+ * started. In a transaction, the job exists only if it commits.
+ */
 export async function enqueueJob<Payload>(
   database: Database,
   jobType: JobType<Payload>,
   payload: Payload,
   options: JobOptions = {}
 ): Promise<void> {
+  const payloadJson = JSON.stringify(payload);
+  const jobKey = `${jobType.name}:${payloadJson}`;
   await sql`
     select 1 from graphile_worker.add_job(
       ${jobType.name},
-      ${JSON.stringify(payload)}::json,
+      ${payloadJson}::json,
       run_at => ${options.runAt ?? null},
-      job_key => ${options.jobKey ?? null},
+      job_key => ${options.jobKey ?? jobKey},
       priority => ${jobType.isLowPriority ? 1 : 0}
     )`.execute(database);
 }

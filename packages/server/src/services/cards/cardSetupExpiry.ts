@@ -24,8 +24,7 @@ export async function enqueueOldCardSetups({
     .where('createdAt', '<', cutoff)
     .execute();
   for (const payload of payloads) {
-    const jobKey = `${DELETE_CARD_SETUP_JOB.name}:${payload.setupId}`;
-    await enqueueJob(database, DELETE_CARD_SETUP_JOB, payload, { jobKey });
+    await enqueueJob(database, DELETE_CARD_SETUP_JOB, payload);
   }
 }
 

@@ -18,16 +18,6 @@ export const SEND_GATEWAY_DELETION_JOB = {
   payloadSchema: z.object({ deletionId: z.uuid() }),
 };
 
-function enqueueDeletion(database: Database, deletionId: string) {
-  const jobKey = `${SEND_GATEWAY_DELETION_JOB.name}:${deletionId}`;
-  return enqueueJob(
-    database,
-    SEND_GATEWAY_DELETION_JOB,
-    { deletionId },
-    { jobKey }
-  );
-}
-
 export async function queueGatewayDeletion(
   { transaction, now }: TransactionScope,
   kind: GatewayDeletionRow['kind'],
@@ -38,7 +28,9 @@ export async function queueGatewayDeletion(
     .values({ kind, providerRef, createdAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await enqueueDeletion(transaction, deletion.id);
+  await enqueueJob(transaction, SEND_GATEWAY_DELETION_JOB, {
+    deletionId: deletion.id,
+  });
 }
 
 export async function cancelGatewayDeletion(
@@ -84,7 +76,7 @@ export async function retryGatewayDeletions({
     .select(['id', 'kind', 'createdAt'])
     .execute();
   for (const { id, kind, createdAt } of deletions) {
-    await enqueueDeletion(database, id);
+    await enqueueJob(database, SEND_GATEWAY_DELETION_JOB, { deletionId: id });
     if (addMilliseconds(createdAt, OVERDUE_AFTER_MS) < clock.getCurrentTime()) {
       logger.error(
         `Gateway deletion ${id} of a ${kind} is overdue: pending since ${createdAt.toISOString()}`

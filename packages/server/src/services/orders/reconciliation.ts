@@ -28,8 +28,7 @@ export function enqueueOrderCheck(
   database: Database,
   orderId: string
 ): Promise<void> {
-  const jobKey = `${RECONCILE_ORDER_JOB.name}:${orderId}`;
-  return enqueueJob(database, RECONCILE_ORDER_JOB, { orderId }, { jobKey });
+  return enqueueJob(database, RECONCILE_ORDER_JOB, { orderId });
 }
 
 /** Queues a check of each order that is due for one, or of `orderId` alone. */

@@ -19,8 +19,7 @@ export function enqueueRefund(
   database: Database,
   refundId: string
 ): Promise<void> {
-  const jobKey = `${SEND_REFUND_JOB.name}:${refundId}`;
-  return enqueueJob(database, SEND_REFUND_JOB, { refundId }, { jobKey });
+  return enqueueJob(database, SEND_REFUND_JOB, { refundId });
 }
 
 /** A failed refund gets a new reference for its next attempt. A stale result matches no row. */

@@ -71,8 +71,7 @@ export async function requestReceiptMail(
 ): Promise<void> {
   await getReceipt(context, userId, orderId);
   await countAttempt(context, 'receipt_mail', userId);
-  const jobKey = `${SEND_RECEIPT_JOB.name}:${orderId}`;
-  await enqueueJob(context.database, SEND_RECEIPT_JOB, { orderId }, { jobKey });
+  await enqueueJob(context.database, SEND_RECEIPT_JOB, { orderId });
 }
 
 export async function sendReceiptMail(

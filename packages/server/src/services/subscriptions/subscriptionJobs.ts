@@ -43,8 +43,7 @@ export async function enqueueDueSubscriptions({
     )
     .execute();
   for (const payload of payloads) {
-    const jobKey = `${PROCESS_SUBSCRIPTION_JOB.name}:${payload.subscriptionId}`;
-    await enqueueJob(database, PROCESS_SUBSCRIPTION_JOB, payload, { jobKey });
+    await enqueueJob(database, PROCESS_SUBSCRIPTION_JOB, payload);
   }
 }
 
