@@ -122,23 +122,6 @@ describe('a failed order', () => {
     expect(cancelPayment).not.toHaveBeenCalled();
   });
 
-  it('refunds money that arrives late, and tells the rider', async ({
-    server,
-    payer,
-  }) => {
-    await purchaseInMode(server, payer, 'hold_payments');
-    await reconcileAfter(server, 10 * MINUTE_MS, 'hold_payments');
-
-    server.paymentGateway.setMode('normal');
-    await settlePayments(server);
-
-    expect(server.paymentGateway.listRefunds()).toMatchObject([
-      { amountMinor: 400 },
-    ]);
-    expect(listMailSubjects(server)).toEqual(["We're refunding 4.00 RON"]);
-    expect(await listItems(payer, '/tickets')).toEqual([]);
-  });
-
   it('refunds late money whose webhook is lost', async ({ server, payer }) => {
     const order = await purchaseInMode(server, payer, 'hold_payments');
     await payer.post(`/orders/${order.id}/cancel`);
@@ -148,5 +131,34 @@ describe('a failed order', () => {
     expect(server.paymentGateway.listRefunds()).toMatchObject([
       { amountMinor: 400 },
     ]);
+  });
+});
+
+describe('money that arrives after its order expired', () => {
+  async function capturePaymentLate(server, payer) {
+    await purchaseInMode(server, payer, 'hold_payments');
+    await reconcileAfter(server, 10 * MINUTE_MS, 'hold_payments');
+    server.paymentGateway.setMode('normal');
+    await settlePayments(server);
+  }
+
+  it('is refunded', async ({ server, payer }) => {
+    await capturePaymentLate(server, payer);
+
+    expect(server.paymentGateway.listRefunds()).toMatchObject([
+      { amountMinor: 400 },
+    ]);
+  });
+
+  it('is explained to the rider by e-mail', async ({ server, payer }) => {
+    await capturePaymentLate(server, payer);
+
+    expect(listMailSubjects(server)).toEqual(["We're refunding 4.00 RON"]);
+  });
+
+  it('buys no ticket', async ({ server, payer }) => {
+    await capturePaymentLate(server, payer);
+
+    expect(await listItems(payer, '/tickets')).toEqual([]);
   });
 });
