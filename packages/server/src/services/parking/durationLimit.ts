@@ -9,7 +9,7 @@ import type { ParkingSession } from './sessionQueries.js';
 export const DURATION_LIMIT_REASONS = ['zone_maximum', 'paid_hours'] as const;
 
 /** The longest duration on sale, in whole steps; 0 if nothing is. */
-export interface DurationLimit {
+interface DurationLimit {
   minutes: number;
   reason: (typeof DURATION_LIMIT_REASONS)[number];
 }

@@ -22,7 +22,7 @@ export interface PositionFix extends Coordinates {
   accuracyMetres: number;
 }
 
-export interface ZoneDetection {
+interface ZoneDetection {
   zone: ParkingZone | null;
   /** Why the rider should check the sign. */
   warning: (typeof DETECTION_WARNINGS)[number] | null;
