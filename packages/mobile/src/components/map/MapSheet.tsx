@@ -18,6 +18,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { SheetBackground, SheetHandle } from '../overlays/SheetPanel';
+import { useSnapIndex } from './useSnapIndex';
+
+export const MAP_SHEET_HANDLE_HEIGHT = 24;
 
 /** Above this fraction of the screen, too little map is left to fit a camera into. */
 const MAX_PADDING_FRACTION = 0.72;
@@ -25,13 +28,12 @@ const MAX_PADDING_FRACTION = 0.72;
 interface MapSheetProps {
   /** Ascending heights in points. Those that do not fit become the full height. */
   snapHeights: number[];
-  /** A change moves the sheet to that entry of `snapHeights`. */
-  index: number;
+  /** The sheet starts at its second height, and returns there for a new value. */
+  resetKey?: string;
   /** The space that stays free above the sheet; by default, the status bar. */
   topInset?: number;
   /** Rides above the sheet's right corner. */
   floatingControls?: ReactNode;
-  onIndexChange?: (index: number) => void;
   /** Reports the bottom padding for the map. */
   onHeightChange?: (height: number) => void;
   children: ReactNode;
@@ -45,12 +47,11 @@ function getMapPadding(reachedHeights: number[], frameHeight: number): number {
   );
 }
 
-export function MapSheet({ snapHeights, index, ...props }: MapSheetProps) {
+export function MapSheet({ snapHeights, resetKey, ...props }: MapSheetProps) {
   const { t } = useTranslation();
   const sheetRef = useRef<BottomSheet>(null);
   const statusBarInset = useSafeAreaInsets().top + spacing.s;
   const [frameHeight, setFrameHeight] = useState(useWindowDimensions().height);
-  const [settledIndex, setSettledIndex] = useState(index);
   const sheetTop = useSharedValue(frameHeight);
 
   const { topInset = statusBarInset } = props;
@@ -59,6 +60,8 @@ export function MapSheet({ snapHeights, index, ...props }: MapSheetProps) {
     ...new Set(snapHeights.map(height => Math.min(height, fullHeight))),
   ];
   const lastIndex = snapPoints.length - 1;
+  const [index, setIndex] = useSnapIndex(resetKey, lastIndex);
+  const [settledIndex, setSettledIndex] = useState(index);
   const isExpanded = settledIndex >= lastIndex;
   const mapPadding = getMapPadding(
     snapPoints.slice(0, settledIndex + 1),
@@ -90,7 +93,7 @@ export function MapSheet({ snapHeights, index, ...props }: MapSheetProps) {
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        index={Math.min(index, lastIndex)}
+        index={index}
         snapPoints={snapPoints}
         topInset={topInset}
         enableDynamicSizing={false}
@@ -100,7 +103,7 @@ export function MapSheet({ snapHeights, index, ...props }: MapSheetProps) {
         handleComponent={null}
         onChange={newIndex => {
           setSettledIndex(newIndex);
-          props.onIndexChange?.(newIndex);
+          setIndex(newIndex);
         }}
       >
         <Touchable

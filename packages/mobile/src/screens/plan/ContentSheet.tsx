@@ -2,12 +2,13 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MapSheet } from '../../components/map/MapSheet';
+import {
+  MAP_SHEET_HANDLE_HEIGHT,
+  MapSheet,
+} from '../../components/map/MapSheet';
 import { spacing } from '../../theme';
 
-const HANDLE_HEIGHT = 24;
 const PEEK_HEIGHT = 84;
-const RESTING_INDEX = 1;
 
 interface ContentSheetProps {
   /** The most of the window's height that the sheet covers until it is pulled up. */
@@ -32,9 +33,6 @@ export function ContentSheet({
     useWindowDimensions().height * restingFraction
   );
   const [fullHeight, setFullHeight] = useState(maxRestingHeight);
-  const [snap, setSnap] = useState({ contentKey, index: RESTING_INDEX });
-  if (snap.contentKey !== contentKey)
-    setSnap({ contentKey, index: RESTING_INDEX });
 
   return (
     <MapSheet
@@ -44,15 +42,14 @@ export function ContentSheet({
         Math.min(fullHeight, maxRestingHeight),
         fullHeight,
       ]}
-      index={snap.index}
-      onIndexChange={index => setSnap({ contentKey, index })}
+      resetKey={contentKey}
     >
       <BottomSheetScrollView key={contentKey}>
         <View
           style={[styles.content, { paddingBottom: spacing.m + bottomInset }]}
           onLayout={({ nativeEvent: { layout } }) => {
             if (layout.height > 0)
-              setFullHeight(Math.ceil(layout.height) + HANDLE_HEIGHT);
+              setFullHeight(Math.ceil(layout.height) + MAP_SHEET_HANDLE_HEIGHT);
           }}
         >
           {children}

@@ -3,7 +3,10 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MapSheet } from '../../../components/map/MapSheet';
+import {
+  MAP_SHEET_HANDLE_HEIGHT,
+  MapSheet,
+} from '../../../components/map/MapSheet';
 import type { MapPoint } from '../../../device/MapView';
 import type { BikeStation } from '../../../services/generated';
 import { spacing } from '../../../theme';
@@ -11,12 +14,10 @@ import { StationDetail } from './StationDetail';
 import { StationList } from './StationList';
 import type { BikeStationsQuery } from './useBikeStations';
 
-const HANDLE_HEIGHT = 24;
 const COLLAPSED_HEIGHT = 80;
 const LIST_HEIGHT_FRACTION = 0.36;
 const EMPTY_LIST_HEIGHT = 320;
 const INITIAL_DETAIL_HEIGHT = 280;
-const DEFAULT_INDEX = 1;
 
 interface StationSheetProps {
   query: BikeStationsQuery;
@@ -25,18 +26,6 @@ interface StationSheetProps {
   floatingControls: ReactNode;
   onSelectStation: (stationId: string | undefined) => void;
   onHeightChange: (height: number) => void;
-}
-
-/** Goes back to the default height for a new selection, and when the rider returns. */
-function useSnapIndex(stationId = '') {
-  const resetKey = `${stationId}:${useIsFocused()}`;
-  const [index, setIndex] = useState(DEFAULT_INDEX);
-  const [appliedKey, setAppliedKey] = useState(resetKey);
-  if (appliedKey !== resetKey) {
-    setAppliedKey(resetKey);
-    setIndex(DEFAULT_INDEX);
-  }
-  return [index, setIndex] as const;
 }
 
 export function StationSheet({
@@ -48,22 +37,21 @@ export function StationSheet({
 }: StationSheetProps) {
   const windowHeight = useWindowDimensions().height;
   const [detailHeight, setDetailHeight] = useState(INITIAL_DETAIL_HEIGHT);
-  const [snapIndex, setSnapIndex] = useSnapIndex(selectedStation?.stationId);
+  const isFocused = useIsFocused();
 
   const isListEmpty = !query.isLoading && !query.data?.items.length;
   const listHeight = isListEmpty
     ? EMPTY_LIST_HEIGHT
     : windowHeight * LIST_HEIGHT_FRACTION;
   const openHeights = selectedStation
-    ? [detailHeight + HANDLE_HEIGHT]
+    ? [detailHeight + MAP_SHEET_HANDLE_HEIGHT]
     : [listHeight, windowHeight];
 
   return (
     <MapSheet
       {...sheetProps}
       snapHeights={[COLLAPSED_HEIGHT, ...openHeights]}
-      index={snapIndex}
-      onIndexChange={setSnapIndex}
+      resetKey={`${selectedStation?.stationId}:${isFocused}`}
     >
       {selectedStation && query.data ? (
         <BottomSheetScrollView>
