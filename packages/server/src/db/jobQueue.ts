@@ -10,12 +10,6 @@ export interface JobType<Payload> {
   isLowPriority?: boolean;
 }
 
-interface JobOptions {
-  runAt?: Date;
-  /** Replaces the queued job that has the same key. */
-  jobKey?: string;
-}
-
 /**
  * Queues a job, replacing one of the same type and payload that has not
  * started. In a transaction, the job exists only if it commits.
@@ -24,7 +18,7 @@ export async function enqueueJob<Payload>(
   database: Database,
   jobType: JobType<Payload>,
   payload: Payload,
-  options: JobOptions = {}
+  runAt?: Date
 ): Promise<void> {
   const payloadJson = JSON.stringify(payload);
   const jobKey = `${jobType.name}:${payloadJson}`;
@@ -32,8 +26,8 @@ export async function enqueueJob<Payload>(
     select 1 from graphile_worker.add_job(
       ${jobType.name},
       ${payloadJson}::json,
-      run_at => ${options.runAt ?? null},
-      job_key => ${options.jobKey ?? jobKey},
+      run_at => ${runAt ?? null},
+      job_key => ${jobKey},
       priority => ${jobType.isLowPriority ? 1 : 0}
     )`.execute(database);
 }

@@ -14,13 +14,11 @@ export const CANCEL_BOOKING_JOB = {
   payloadSchema,
 };
 
-/** The queue holds at most one job per type and ride. */
 export function enqueueRideJob(
   database: Database,
   jobType: JobType<RideJobPayload>,
   rideId: string,
   runAt?: Date
 ): Promise<void> {
-  const jobKey = `${jobType.name}:${rideId}`;
-  return enqueueJob(database, jobType, { rideId }, { jobKey, runAt });
+  return enqueueJob(database, jobType, { rideId }, runAt);
 }
