@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createMondayTrip,
   createStop,
+  createTrip,
   findOutlines,
   STOPS,
 } from './testCity.js';
@@ -93,6 +94,19 @@ describe('alternatives', () => {
     const trips = [createMondayTrip('1', 'A 09:10, D 09:20, C 09:31')];
 
     expect(findOutlines({ stops, trips })).toEqual(['09:10-09:31 1']);
+  });
+
+  it('prefers arriving the evening before to a night at the transfer stop', () => {
+    const trips = [
+      createTrip('1', 'A 18:00, B 18:10'),
+      createTrip('2', 'B 18:20, C 18:30'),
+      createTrip('1', 'A 23:30, B 23:40'),
+      createTrip('2', 'B 05:30, C 05:40'),
+    ];
+
+    expect(findOutlines({ trips }, { time: '06:00', arriveBy: true })).toEqual([
+      '18:00-18:30 1 2',
+    ]);
   });
 
   it('prefers the morning bus to a night at the transfer stop', () => {

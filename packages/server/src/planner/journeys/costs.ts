@@ -1,5 +1,10 @@
 // The generalised cost of a journey: its duration as riders perceive it, in seconds.
-import { getDuration, type Itinerary, type Segment } from './Itinerary.js';
+import {
+  getDuration,
+  listBusSegments,
+  type Itinerary,
+  type Segment,
+} from './Itinerary.js';
 import type { JourneySearch } from './JourneySearch.js';
 
 /** The extra cost of a second of effort, on top of the second itself. */
@@ -9,6 +14,8 @@ const IDLE_WEIGHT = 0.6;
 const TRANSFER_PENALTY_SECONDS = 5 * 60;
 /** Stands for the fee, and for the risk that the last bike or dock is taken. */
 const RENTAL_PENALTY_SECONDS = 2 * 60;
+/** Time between two buses counts double beyond this. */
+const LONG_TRANSFER_SECONDS = 60 * 60;
 const COST_TOLERANCE = { factor: 1.2, seconds: 8 * 60 };
 
 export type RequestedTime = Pick<JourneySearch, 'time' | 'arriveBy'>;
@@ -31,11 +38,22 @@ export function getIdleSeconds(
   return arriveBy ? time - itinerary.arrival : itinerary.departure - time;
 }
 
+function calculateLongTransferPenalty(segments: Segment[]): number {
+  let penalty = 0;
+  let alightTime = Infinity;
+  for (const ride of listBusSegments(segments)) {
+    penalty += Math.max(0, ride.boardTime - alightTime - LONG_TRANSFER_SECONDS);
+    alightTime = ride.alightTime;
+  }
+  return penalty;
+}
+
 /** Returns the cost of the travel itself, whenever it takes place. */
 export function calculateTravelCost(itinerary: Itinerary): number {
   return (
     getDuration(itinerary) +
     calculateEffortPenalty(itinerary.segments) +
+    calculateLongTransferPenalty(itinerary.segments) +
     itinerary.transferCount * TRANSFER_PENALTY_SECONDS
   );
 }
