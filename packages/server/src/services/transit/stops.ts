@@ -44,11 +44,11 @@ function findNearbyStops(indexed: IndexedTimetable, position: Coordinates) {
     .map(({ stop }) => stop);
 }
 
-/** Adds up namesakes, so that the two sides of a street rank together. */
+/** A name counts as its busiest stop, so that both sides of a street rank together. */
 function countDeparturesByName(stops: StopEntry[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const { name, departureCount } of stops) {
-    counts.set(name, (counts.get(name) ?? 0) + departureCount);
+    counts.set(name, Math.max(counts.get(name) ?? 0, departureCount));
   }
   return counts;
 }
