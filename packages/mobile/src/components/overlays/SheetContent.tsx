@@ -38,9 +38,8 @@ function SheetLayout({
   const { t } = useTranslation();
   const backgroundColor = useTheme().colors.background;
   const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.l);
-  // The sheet takes its height from the content, which reserves the footer's.
   const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = footer ? footerHeight + spacing.m : bottomInset;
+  const paddingBottom = footer ? 0 : bottomInset;
   const contentStyle = [styles.content, { paddingBottom }];
 
   const content = (
@@ -65,6 +64,8 @@ function SheetLayout({
         />
       </Row>
       {children}
+      {/* The sheet takes its height from the content, so the footer's is added here. */}
+      {Boolean(footer) && <View style={{ height: footerHeight }} />}
     </>
   );
 
