@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { startWorker } from '../../src/jobs/worker.js';
 import { queueMail } from '../../src/services/mail/mailQueue.js';
 import { enqueueOrderCheck } from '../../src/services/orders/reconciliation.js';
+import { startFaultProxy } from '../support/faultProxy.js';
 import { it } from '../support/fixtures.js';
 import { createUnconfirmedRider } from '../support/riders.js';
 
@@ -29,6 +30,31 @@ describe('job worker', () => {
       .poll(() => server.mailer.messages, { timeout: 30_000 })
       .toHaveLength(1);
     await worker.stopWorker();
+  });
+
+  it('resumes after the database connection is lost during a job', async ({
+    server,
+    databaseUrl,
+  }) => {
+    const proxy = await startFaultProxy(databaseUrl);
+    const config = { ...server.config, DATABASE_URL: proxy.url };
+    const worker = await startWorker({ ...server.context, config });
+    vi.spyOn(server.mailer, 'sendMessage').mockImplementationOnce(async () =>
+      proxy.setMode('cut')
+    );
+    await createUnconfirmedRider(server);
+    await expect
+      .poll(() => server.logLines.join(), { timeout: 30_000 })
+      .toContain('Failed to complete jobs');
+
+    proxy.setMode('normal');
+    await createUnconfirmedRider(server);
+
+    await expect
+      .poll(() => server.mailer.messages, { timeout: 30_000 })
+      .toHaveLength(1);
+    await worker.stopWorker();
+    proxy.stopProxy();
   });
 
   it('sends a sign-in link ahead of queued notices', async ({
