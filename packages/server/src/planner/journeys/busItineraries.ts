@@ -1,6 +1,6 @@
 // Journeys with at least one bus, reached and left on foot or by shared bike.
 import { assembleItinerary } from './assembleItinerary.js';
-import { getIdleSeconds } from './costs.js';
+import { calculateLongTransferPenalty, getIdleSeconds } from './costs.js';
 import { getDuration, listBusSegments, type Itinerary } from './Itinerary.js';
 import type { JourneySearch } from './JourneySearch.js';
 import {
@@ -54,6 +54,22 @@ function findEarliestItineraries(search: JourneySearch, links: LinkPair) {
   return [...earliest, ...postponed];
 }
 
+/** A long wait between buses widens the window, so that it holds a journey without one. */
+function calculateWindowSeconds(search: JourneySearch, earliest: Itinerary[]) {
+  const elapsedSeconds = Math.min(
+    ...earliest.map(
+      item =>
+        getIdleSeconds(item, search) +
+        getDuration(item) +
+        calculateLongTransferPenalty(item.segments)
+    )
+  );
+  return Math.max(
+    MIN_WINDOW_SECONDS,
+    Math.round(elapsedSeconds * WINDOW_FACTOR)
+  );
+}
+
 /**
  * Finds the quickest journeys however much they walk, and then those with less
  * walking in a window that reaches past them, to tomorrow's first bus if need be.
@@ -65,13 +81,7 @@ function searchOnFoot(search: JourneySearch, [access, egress]: LinkPair) {
   ]);
   if (earliest.length === 0) return [];
 
-  const elapsedSeconds = Math.min(
-    ...earliest.map(item => getIdleSeconds(item, search) + getDuration(item))
-  );
-  const windowSeconds = Math.max(
-    MIN_WINDOW_SECONDS,
-    Math.round(elapsedSeconds * WINDOW_FACTOR)
-  );
+  const windowSeconds = calculateWindowSeconds(search, earliest);
   // Past the window, a later first bus might make the same transfer.
   const inWindow = findItineraries(
     search,

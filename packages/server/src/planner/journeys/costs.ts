@@ -38,7 +38,7 @@ export function getIdleSeconds(
   return arriveBy ? time - itinerary.arrival : itinerary.departure - time;
 }
 
-function calculateLongTransferPenalty(segments: Segment[]): number {
+export function calculateLongTransferPenalty(segments: Segment[]): number {
   let penalty = 0;
   let alightTime = Infinity;
   for (const ride of listBusSegments(segments)) {
