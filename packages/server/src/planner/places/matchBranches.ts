@@ -28,7 +28,8 @@ export function matchBranches(
   index: PlaceIndex,
   query: string
 ): TextMatch<SearchablePlace>[] {
-  const words = splitWords(query);
+  // A single letter is the prefix of too many names to be worth a search.
+  const words = splitWords(query).filter(word => word.length > 1);
   const maxWordCount = Math.min(MAX_NAME_WORD_COUNT, words.length - 1);
   for (let wordCount = maxWordCount; wordCount >= 1; wordCount--) {
     const name = words.slice(0, wordCount).join(' ');
