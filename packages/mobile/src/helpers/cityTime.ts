@@ -3,7 +3,13 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ro } from 'date-fns/locale/ro';
 import { parseISO } from 'date-fns/parseISO';
-import { getEpochMs, HOUR_MS, padTwoDigits, type Instant } from './time';
+import {
+  DAY_MS,
+  getEpochMs,
+  HOUR_MS,
+  padTwoDigits,
+  type Instant,
+} from './time';
 
 const DATE_LOCALES = { en: enGB, ro };
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
@@ -76,7 +82,18 @@ export function createCityTimeFormatters(
       : formatDateTime(instant);
   }
 
+  /** Adds calendar days and keeps the clock time, also across a clock change. */
+  function addCityDays(epochMs: number, dayCount: number): number {
+    const getWallTimeMs = (instant: Instant) =>
+      getEpochMs(`${getCityDate(instant)}T${formatTime(instant)}Z`);
+    const shiftMs = dayCount * DAY_MS;
+    const wallShiftMs =
+      getWallTimeMs(epochMs + shiftMs) - getWallTimeMs(epochMs);
+    return epochMs + shiftMs - (wallShiftMs - shiftMs);
+  }
+
   return {
+    addCityDays,
     getCityDate,
     formatDate,
     formatLongDate,

@@ -65,6 +65,12 @@ it.each([
   );
 });
 
+it('keeps the clock time when it adds a day across a clock change', () => {
+  const epochMs = cityTime.addCityDays(Date.parse('2027-03-27T07:30:00Z'), 1);
+
+  expect(new Date(epochMs).toISOString()).toBe('2027-03-28T06:30:00.000Z');
+});
+
 it('does not shift a calendar date by the time zone', () => {
   const { formatLongDate } = createCityTimeFormatters(
     'ro',

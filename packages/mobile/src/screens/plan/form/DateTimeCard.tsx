@@ -24,8 +24,14 @@ export function DateTimeCard({ epochMs, nowMs, onChange }: DateTimeCardProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices().device;
   const { colorScheme } = useTheme();
-  const { formatTime, formatDate, getCityDate, language, timeZone } =
-    useFormatters();
+  const {
+    addCityDays,
+    formatTime,
+    formatDate,
+    getCityDate,
+    language,
+    timeZone,
+  } = useFormatters();
   const [pickerMode, setPickerMode] = useState<PickerMode | null>(null);
 
   const getDayNumber = (instantMs: number) =>
@@ -68,7 +74,7 @@ export function DateTimeCard({ epochMs, nowMs, onChange }: DateTimeCardProps) {
             role="radio"
             label={t(`plan.time.${day}`)}
             isSelected={daysAhead === dayIndex}
-            onPress={() => onChange(epochMs + (dayIndex - daysAhead) * DAY_MS)}
+            onPress={() => onChange(addCityDays(epochMs, dayIndex - daysAhead))}
           />
         ))}
         <Chip
