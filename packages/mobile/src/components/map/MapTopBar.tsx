@@ -18,9 +18,9 @@ export function MapTopBar({ left, right, children, onLayout }: MapTopBarProps) {
 
   return (
     <>
-      {/* Fades the map's labels out behind the status bar. */}
+      {/* Fades the map's labels and pins out behind the status bar. */}
       <Gradient
-        colors={[`${ground}F2`, `${ground}D9`, `${ground}00`]}
+        colors={[ground, ground, `${ground}F2`, `${ground}00`]}
         start={{ x: 0, y: 0 }}
         end={{ x: 0, y: 1 }}
         style={[styles.scrim, { height: paddingTop + spacing.l }]}

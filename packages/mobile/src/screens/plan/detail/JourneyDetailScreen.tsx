@@ -8,7 +8,7 @@ import { MapTopBar } from '../../../components/map/MapTopBar';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { StackScreenProps } from '../../../navigation/params';
 import type { Journey } from '../../../services/generated';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { ContentSheet } from '../ContentSheet';
 import { DurationText } from '../DurationText';
 import { getJourneyMinutes } from '../journeyFacts';
@@ -40,7 +40,7 @@ export function JourneyDetailScreen({
         origin={request.from}
         destination={request.to}
         legs={journey.legs}
-        topInset={insets.top + spacing.l}
+        topInset={insets.top + spacing.xxl}
         bottomInset={sheetHeight}
       />
       <MapTopBar
@@ -55,6 +55,7 @@ export function JourneyDetailScreen({
       />
       <ContentSheet
         restingFraction={SHEET_RESTING_FRACTION}
+        topInset={insets.top + sizes.touchTarget + spacing.l}
         bottomInset={insets.bottom}
         onHeightChange={setSheetHeight}
       >

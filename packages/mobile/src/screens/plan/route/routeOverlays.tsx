@@ -28,6 +28,17 @@ function decodeLegPoints(leg: JourneyLeg): MapPoint[] {
   return decode(leg.geometry).map(([lat, lon]) => ({ lat, lon }));
 }
 
+function getLegMidpoint(leg: JourneyLeg): MapPoint {
+  const points = decodeLegPoints(leg);
+  const middleIndex = (points.length - 1) / 2;
+  const before = points[Math.floor(middleIndex)] ?? leg.from;
+  const after = points[Math.ceil(middleIndex)] ?? leg.to;
+  return {
+    lat: (before.lat + after.lat) / 2,
+    lon: (before.lon + after.lon) / 2,
+  };
+}
+
 export function createRouteLines(
   legs: JourneyLeg[],
   colors: Colors
@@ -61,10 +72,9 @@ export function createLegMarkers(leg: JourneyLeg, index: number): MapMarker[] {
   ];
   if (leg.mode === 'bike') return markers;
 
-  const points = decodeLegPoints(leg);
   const badge = {
     id: `line-${index}`,
-    position: points[Math.floor(points.length / 2)] ?? leg.from,
+    position: getLegMidpoint(leg),
     content: <LineBadge line={leg.line} isSmall />,
     contentKey: leg.line.name,
     zIndex: 1,
