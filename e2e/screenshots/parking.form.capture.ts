@@ -6,7 +6,7 @@ import {
   PARKING_LINK as link,
   requestSession,
   startSession,
-  waitForMap,
+  waitForZone,
 } from '../support/parking';
 import { getPayButton } from '../support/tickets';
 import { expect, test } from './fixtures';
@@ -37,7 +37,7 @@ test('payment', async ({ page, phone, createRider, t, captureScreen }) => {
   await rider.api.post('/vehicles', { plate: 'MAB1234', label: 'Golf' });
   await rider.api.post('/vehicles', { plate: generatePlate(), label: 'Dacia' });
   await phone.launchApp({ rider, link });
-  await waitForMap(page);
+  await waitForZone(page);
   await captureScreen('form');
 
   await page.getByText('Dacia').click();
@@ -54,7 +54,7 @@ test('payment', async ({ page, phone, createRider, t, captureScreen }) => {
 test('location', async ({ page, phone, createRider, t, captureScreen }) => {
   const rider = await createRider(createDriver());
   await phone.launchApp({ rider, link, coordinates: ZONE_BOUNDARY });
-  await waitForMap(page);
+  await waitForZone(page);
   await captureScreen('near-boundary');
 
   await phone.updateSettings({ coordinates: null, location: 'inaccurate' });
@@ -91,7 +91,7 @@ test('typed zone', async ({ page, phone, createRider, t, captureScreen }) => {
   await sheet.getByRole('searchbox').fill('c1');
   await sheet.getByText('Tineretului').click();
   await page.getByText(t('parking.free.title')).waitFor();
-  await waitForMap(page);
+  await waitForZone(page);
   await captureScreen('free-now');
 
   await overrideZoneHours(page, 40, {
@@ -110,7 +110,7 @@ test('typed zone', async ({ page, phone, createRider, t, captureScreen }) => {
 
 test('guest', async ({ page, phone, captureScreen }) => {
   await phone.launchApp({ link });
-  await waitForMap(page);
+  await waitForZone(page);
   await captureScreen('guest');
 });
 
@@ -132,7 +132,7 @@ test('loading, error and no vehicle', async ({
   await captureScreen('error');
 
   await page.getByRole('button', { name: t('common.retry') }).click();
-  await waitForMap(page);
+  await waitForZone(page);
   await captureScreen('no-vehicle');
 });
 
@@ -153,6 +153,6 @@ test('pending payment', async ({ page, phone, createRider, captureScreen }) => {
   });
   await requestSession(rider);
   await phone.launchApp({ rider, link });
-  await waitForMap(page);
+  await waitForZone(page);
   await captureScreen('pending');
 });

@@ -6,7 +6,7 @@ import {
   PARKING_LINK as link,
   startSession,
   waitForPayment,
-  waitForMap,
+  waitForZone,
 } from '../support/parking';
 import { getButton } from '../support/tickets';
 import { test } from './fixtures';
@@ -63,7 +63,7 @@ test('two vehicles', async ({ page, phone, createRider, t, captureScreen }) => {
   await captureScreen('no-reminder');
 
   await page.getByText(t('parking.session.parkAnother')).click();
-  await waitForMap(page);
+  await waitForZone(page);
   await captureScreen('park-another');
 });
 

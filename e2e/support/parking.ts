@@ -59,6 +59,6 @@ export function advanceSessions({ api, email }: Rider, minutes: number) {
   return api.post('/dev/parking/advance', { email, minutes });
 }
 
-export function waitForMap(page: Page) {
-  return page.getByTestId('map').last().waitFor();
+export function waitForZone(page: Page) {
+  return page.getByText('/ 15 min').last().waitFor();
 }

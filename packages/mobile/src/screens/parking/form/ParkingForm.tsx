@@ -9,6 +9,7 @@ import {
   type TabScreen,
 } from '../../../components';
 import { PaymentSheet } from '../../../components/payment/PaymentSheet';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useIsSignedIn } from '../../../hooks/useIsSignedIn';
 import { radius } from '../../../theme';
 import { PlateAndZone } from '../PlateAndZone';
@@ -20,12 +21,6 @@ import { useParkingForm } from './useParkingForm';
 import { VehicleField } from './VehicleField';
 import { ZoneField } from './ZoneField';
 
-const SKELETON_SECTIONS = [
-  { name: 'vehicle', height: 60 },
-  { name: 'zone', height: 170 },
-  { name: 'duration', height: 134 },
-] as const;
-
 interface ParkingFormProps {
   /** TabScreen or StackScreen. */
   Layout: typeof TabScreen;
@@ -35,9 +30,16 @@ interface ParkingFormProps {
 
 function FormSkeleton() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const sections = [
+    { name: 'vehicle', height: 60 },
+    { name: 'zone', height: isNarrow ? 70 : 170 },
+    { name: 'duration', height: 134 },
+  ] as const;
+
   return (
     <SkeletonGroup>
-      {SKELETON_SECTIONS.map(({ name, height }) => (
+      {sections.map(({ name, height }) => (
         <Section key={name} title={t(`parking.${name}.title`)}>
           <Skeleton height={height} borderRadius={radius.card} />
         </Section>

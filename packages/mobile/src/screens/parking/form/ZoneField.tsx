@@ -12,6 +12,7 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../../components';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { describeError } from '../../../i18n/describeError';
 import type { LocationState } from '../../../services/createLocationTracker';
 import { spacing } from '../../../theme';
@@ -37,11 +38,15 @@ function ZoneCard({ query, location, onPress }: ZoneCardProps) {
   const { t } = useTranslation();
   const zone = query.data?.zone;
   const isLoading = query.isLoading || location.status === 'locating';
+  // On a narrow screen the map would push the duration out of view.
+  const hasMap = !useIsNarrowScreen();
 
   return (
     <Card style={styles.card}>
-      {zone && <ZoneMap zone={zone} userPosition={location.position} />}
-      {!zone && isLoading && (
+      {hasMap && zone && (
+        <ZoneMap zone={zone} userPosition={location.position} />
+      )}
+      {hasMap && !zone && isLoading && (
         <SkeletonGroup>
           <Skeleton height={ZONE_MAP_HEIGHT} borderRadius={0} />
         </SkeletonGroup>
