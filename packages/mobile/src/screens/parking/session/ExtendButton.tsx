@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 import { Button } from '../../../components';
+import { describePaymentResult } from '../../../components/payment/describePaymentResult';
 import { PaymentSheet } from '../../../components/payment/PaymentSheet';
 import { usePayment } from '../../../components/payment/usePayment';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
+import { useToast } from '../../../hooks/useToast';
 import type { ParkingSession } from '../../../services/generated';
 import { extendSession } from '../../../services/parking';
 import { PlateAndZone } from '../PlateAndZone';
@@ -23,6 +25,7 @@ export function ExtendButton({ session, style }: ExtendButtonProps) {
   const { t } = useTranslation();
   const { api } = useServices();
   const { formatDuration } = useFormatters();
+  const { showToast } = useToast();
   const isOnline = useIsOnline();
   const [isChoosing, setIsChoosing] = useState(false);
   const [minutes, setMinutes] = useState(STEP_MINUTES);
@@ -40,6 +43,7 @@ export function ExtendButton({ session, style }: ExtendButtonProps) {
     ],
     submitOrder: async fields =>
       (await extendSession(api, session.id, minutes, fields)).order,
+    onPaid: order => showToast(describePaymentResult(t, order)),
   });
 
   function openDurationChoice() {

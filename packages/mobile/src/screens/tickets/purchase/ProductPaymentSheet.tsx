@@ -46,17 +46,20 @@ function DuplicateWarning({
   product,
 }: Omit<ProductPaymentSheetProps, 'quantity'>) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatShortDateTime, getCityDate } = useFormatters();
+  const today = useClockValue(getCityDate);
   const { tickets, pendingTickets } = useActiveTickets();
   const duplicate = [...pendingTickets, ...tickets].find(
     ({ productId, orderId }) =>
       productId === product.id && orderId !== payment.progress.order?.id
   );
-  if (!duplicate) return null;
+  // Beside an unresolved payment, the warning would read as that payment's result.
+  const isUnresolved = ['unanswered', 'delayed'].includes(payment.stage);
+  if (!duplicate || isUnresolved) return null;
 
   const message = duplicate.validUntil
     ? t('tickets.purchase.alreadyValid', {
-        time: formatDateTime(duplicate.validUntil),
+        time: formatShortDateTime(duplicate.validUntil, today),
       })
     : t('tickets.purchase.alreadyPending');
   return <Banner tone="accent" message={message} />;
