@@ -1,5 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { sizes, type ColorName, type TextVariant } from '../../theme';
+import { sizes, spacing, type ColorName, type TextVariant } from '../../theme';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
 
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.s,
   },
 });

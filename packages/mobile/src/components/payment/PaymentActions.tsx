@@ -1,4 +1,4 @@
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -34,7 +34,7 @@ export function PaymentActions({ payment }: { payment: Payment }) {
   return (
     <>
       <Button
-        icon={LockSimpleIcon}
+        icon={LockKeyIcon}
         iconWeight="fill"
         label={labels[stage]}
         isLoading={stage === 'processing' || stage === 'delayed'}

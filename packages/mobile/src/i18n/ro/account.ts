@@ -19,8 +19,8 @@ export const account: RomanianTexts<typeof en.account> = {
   theme: {
     title: 'Temă',
     system: 'Sistem',
-    light: 'Luminoasă',
-    dark: 'Întunecată',
+    light: 'Deschisă',
+    dark: 'Închisă',
   },
   profile: {
     title: 'Profil',

@@ -1,4 +1,4 @@
-import { LockSimpleOpenIcon } from 'phosphor-react-native/src/icons/LockSimpleOpen';
+import { LockKeyOpenIcon } from 'phosphor-react-native/src/icons/LockKeyOpen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -61,7 +61,7 @@ function BikeNumberForm(terms: UnlockTerms) {
       <ChargeCaptions tariff={terms.tariff} />
       <OfflineBanner message={t('bikes.unlock.offline')} />
       <Button
-        icon={LockSimpleOpenIcon}
+        icon={LockKeyOpenIcon}
         label={t('bikes.unlock.action')}
         isLoading={form.isSubmitting}
         isDisabled={!isOnline}

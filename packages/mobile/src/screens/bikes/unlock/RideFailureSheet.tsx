@@ -1,6 +1,6 @@
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, Sheet } from '../../../components';
 import { useServices } from '../../../hooks/useServices';
@@ -9,7 +9,7 @@ import { useTrackedRide } from '../ride/useTrackedRide';
 import { describeFailure } from './describeFailure';
 
 const APPEARANCE_BY_LOCK_STATE = {
-  locked: { icon: LockSimpleIcon, tone: 'danger' },
+  locked: { icon: LockKeyIcon, tone: 'danger' },
   unlocked: { icon: ArrowUUpLeftIcon, tone: 'warning' },
   docked: { icon: CheckCircleIcon, tone: 'success' },
 } as const;
