@@ -12,7 +12,7 @@ test('acceptance 1: a guest plans a journey to a typed destination', async ({
   await plan.choosePlace('to', 'gara', 'Gara Târgu Arin');
 
   await expect(plan.journeyCards.first()).toHaveAccessibleName(
-    /, \d+ min, .*(line \d+|cycle \d+ min).*, [\d.]+ k?m walk/
+    /, \d+\smin, .*(line \d+|cycle \d+\smin).*, [\d.]+\sk?m walk/
   );
 });
 

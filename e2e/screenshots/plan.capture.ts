@@ -62,7 +62,7 @@ test('search, results and detail', async ({
   await captureScreen('detail');
   await pressButton(/min · /);
   await expandSheet();
-  await pressButton(/ · \d+ min$/);
+  await pressButton(/ · \d+\smin$/);
   await expandSheet();
   await captureScreen('detail-steps');
 });
