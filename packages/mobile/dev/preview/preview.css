@@ -44,6 +44,12 @@ textarea {
   outline: none;
 }
 
+/* A covered screen keeps its layout, as on a phone, so its sheet keeps its height. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .system-bars {
   position: fixed;
   inset: 0;
