@@ -1,5 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -15,8 +14,9 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 // Screens wait for real HTTP requests to the mock API.
 configure({ asyncUtilTimeout: 10_000 });
 
-// A response may arrive between two steps of a test.
-notifyManager.setNotifyFunction(notify => void act(notify));
+// Runs before the library's own cleanup, which first lets pending responses and
+// timers update the screens outside act().
+afterEach(cleanupAsync);
 
 // The test renderer has no native views, and the bottom sheet warns without a handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
