@@ -1,11 +1,11 @@
 // The ride in one line, above the tab bar of the other tabs.
 import { BicycleIcon } from 'phosphor-react-native/src/icons/Bicycle';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ActiveCard,
+  Chevron,
   ElapsedTime,
   Icon,
   Row,
@@ -64,12 +64,7 @@ export function CompactRideBanner() {
             </Row>
           )}
         </Row>
-        <Icon
-          icon={CaretRightIcon}
-          size={16}
-          color="textSecondary"
-          weight="bold"
-        />
+        <Chevron />
       </ActiveCard>
     </Touchable>
   );
