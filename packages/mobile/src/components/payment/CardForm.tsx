@@ -35,7 +35,11 @@ export function CardForm({ onAdded }: CardFormProps) {
         message={t(
           isExpired ? 'wallet.cards.setupExpired' : 'wallet.cards.setupDeclined'
         )}
-        action={{ label: t('common.retry'), onPress: restartSetup }}
+        action={{
+          label: t('common.retry'),
+          variant: 'soft',
+          onPress: restartSetup,
+        }}
       />
     );
   }

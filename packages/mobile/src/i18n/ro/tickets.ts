@@ -6,7 +6,7 @@ export const tickets: RomanianTexts<typeof en.tickets> = {
   sections: { tickets: 'Bilete', subscriptions: 'Abonamente' },
   status: {
     active: 'Activ',
-    ending: 'Expiră curând',
+    ending: 'Expiră',
     pending: 'În așteptare',
     past_due: 'Neplătit',
     expired: 'Expirat',
