@@ -2,6 +2,7 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Sheet } from '../overlays/Sheet';
 import { Banner } from '../states/Banner';
 import { CardChoice } from './CardChoice';
@@ -26,6 +27,8 @@ export function PaymentSheet({ payment, header, note }: PaymentSheetProps) {
   const { t } = useTranslation();
   const { isOpen, purchase, totalMinor, sheet, progress } = payment;
   const vat = useIncludedVat(purchase.type, totalMinor);
+  // Where the content scrolls, the card stays in view and the button shows the total.
+  const isCardFirst = useIsNarrowScreen();
   const sheetProps = {
     isOpen,
     onClose: sheet.closeSheet,
@@ -71,8 +74,9 @@ export function PaymentSheet({ payment, header, note }: PaymentSheetProps) {
     >
       <PaymentNotice payment={payment} />
       {header}
+      {isCardFirst && <PaymentCard payment={payment} />}
       <OrderSummary lines={purchase.lines} vat={vat} totalMinor={totalMinor} />
-      <PaymentCard payment={payment} />
+      {!isCardFirst && <PaymentCard payment={payment} />}
       {note !== undefined && <Banner icon={ClockIcon} message={note} />}
     </Sheet>
   );
