@@ -9,7 +9,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table payment_methods (
       id uuid primary key default gen_random_uuid(),
-      user_id uuid not null references payment_customers on delete cascade,
+      user_id uuid not null references users on delete cascade
+        references payment_customers on delete cascade,
       provider_ref text not null,
       brand text not null,
       last4 text not null,
@@ -23,7 +24,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table card_setups (
       id uuid primary key default gen_random_uuid(),
-      user_id uuid not null references payment_customers on delete cascade,
+      user_id uuid not null references users on delete cascade
+        references payment_customers on delete cascade,
       provider_ref text not null unique,
       status text not null check (status in ('pending', 'succeeded', 'failed')),
       gateway_form_url text not null,
