@@ -1,13 +1,13 @@
 import { describe, expect } from 'vitest';
 import { BIKE_CALLBACK_API_KEY } from '../support/bikeDependencies.js';
 import {
-  BIKE_ID,
   completeRide,
   getLatestRide,
   it,
   sendLegEvent,
   unlockBike,
 } from '../support/bikes.js';
+import { BIKE_ID } from '../support/bikeSimulator.js';
 
 describe('a docking', () => {
   it.for([

@@ -1,6 +1,5 @@
 import { describe, expect } from 'vitest';
 import {
-  BIKE_ID,
   completeRide,
   getLatestRide,
   it,
@@ -9,6 +8,7 @@ import {
   sendLegEvent,
   unlockBike,
 } from '../support/bikes.js';
+import { BIKE_ID } from '../support/bikeSimulator.js';
 import { settlePayments } from '../support/payments.js';
 
 describe('POST /bikes/rides/:id/end', () => {

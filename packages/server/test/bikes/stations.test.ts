@@ -1,7 +1,8 @@
 import { gunzipSync } from 'node:zlib';
 import { describe, expect } from 'vitest';
 import { calculatePollInterval } from '../../src/services/bikes/bikeStationStore.js';
-import { it, refreshStations } from '../support/bikes.js';
+import { it } from '../support/bikes.js';
+import { refreshStations } from '../support/bikeSimulator.js';
 
 describe('GET /bikes/stations', () => {
   it('shows a guest the counts of a station', async ({ server }) => {

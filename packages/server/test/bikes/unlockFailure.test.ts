@@ -1,13 +1,12 @@
 import { describe, expect } from 'vitest';
 import {
-  BIKE_ID,
   getLatestRide,
   it,
   requestUnlock,
   sendLegEvent,
   unlockBike,
 } from '../support/bikes.js';
-import type { BikeSimulator } from '../support/bikeSimulator.js';
+import { BIKE_ID, type BikeSimulator } from '../support/bikeSimulator.js';
 import { settlePayments } from '../support/payments.js';
 import type { TestRider } from '../support/riders.js';
 import type { TestServer } from '../support/testServer.js';

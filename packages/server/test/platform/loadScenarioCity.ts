@@ -4,7 +4,7 @@ import { writeSampleTown } from '../../dev/city/sampleTown/writeSampleTown.js';
 import { importOsm } from '../../src/services/journeys/importOsm.js';
 import { importGtfs } from '../../src/services/transit/importGtfs.js';
 import { publishZones } from '../parking/support.js';
-import { refreshStations } from '../support/bikes.js';
+import { refreshStations } from '../support/bikeSimulator.js';
 import { seedProducts } from '../support/seedProducts.js';
 import type { TestServer } from '../support/testServer.js';
 

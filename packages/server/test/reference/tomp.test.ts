@@ -4,13 +4,8 @@ import { Ajv } from 'ajv';
 import ajvFormats from 'ajv-formats';
 import { describe, expect } from 'vitest';
 import { parse as parseYaml } from 'yaml';
-import {
-  BIKE_ID,
-  completeRide,
-  it as bikeIt,
-  unlockBike,
-} from '../support/bikes.js';
-import type { TompExchange } from '../support/bikeSimulator.js';
+import { completeRide, it as bikeIt, unlockBike } from '../support/bikes.js';
+import { BIKE_ID, type TompExchange } from '../support/bikeSimulator.js';
 import { createPayingRider } from '../support/payments.js';
 import { getReferencePath } from '../support/referenceDirectory.js';
 

@@ -6,6 +6,9 @@ import { registerOperatorRoutes } from '../../dev/bikes/operatorRoutes.js';
 import { createSimulator } from '../../dev/bikes/simulator.js';
 import { createBikeEnvironment } from './bikeDependencies.js';
 import { createTestClock } from './testClock.js';
+import type { TestServer } from './testServer.js';
+
+export const BIKE_ID = '1001';
 
 const STATION_DEFAULTS = {
   lat: 45.64,
@@ -87,3 +90,8 @@ export async function startBikeSimulator(stations = TEST_STATIONS) {
 }
 
 export type BikeSimulator = Awaited<ReturnType<typeof startBikeSimulator>>;
+
+export function refreshStations(server: TestServer): Promise<void> {
+  const { signal } = new AbortController();
+  return server.context.bikeStationStore.refreshStations(signal);
+}

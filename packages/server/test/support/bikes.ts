@@ -3,7 +3,12 @@ import type { z } from 'zod';
 import { MINUTE_MS } from '../../src/helpers/time.js';
 import type { bikeRideSchema } from '../../src/routes/bikes/schemas.js';
 import { BIKE_CALLBACK_API_KEY } from './bikeDependencies.js';
-import { startBikeSimulator, type BikeSimulator } from './bikeSimulator.js';
+import {
+  BIKE_ID,
+  refreshStations,
+  startBikeSimulator,
+  type BikeSimulator,
+} from './bikeSimulator.js';
 import { it as baseIt } from './fixtures.js';
 import {
   createIdempotencyHeaders,
@@ -13,8 +18,6 @@ import {
 import type { TestRider } from './riders.js';
 import type { TestServer, TestServerOptions } from './testServer.js';
 
-export const BIKE_ID = '1001';
-
 type Ride = z.infer<typeof bikeRideSchema>;
 
 interface BikeFixtures {
@@ -23,11 +26,6 @@ interface BikeFixtures {
   startBikeServer: (options?: TestServerOptions) => Promise<TestServer>;
   server: TestServer;
   rider: Awaited<ReturnType<typeof createPayingRider>>;
-}
-
-export function refreshStations(server: TestServer): Promise<void> {
-  const { signal } = new AbortController();
-  return server.context.bikeStationStore.refreshStations(signal);
 }
 
 export const it = baseIt.extend<BikeFixtures>({

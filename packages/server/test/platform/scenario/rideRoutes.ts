@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../../src/helpers/time.js';
 import { BIKE_CALLBACK_API_KEY } from '../../support/bikeDependencies.js';
-import { BIKE_ID } from '../../support/bikes.js';
+import { BIKE_ID } from '../../support/bikeSimulator.js';
 import { settlePayments } from '../../support/payments.js';
 import type { Resource, Scenario } from './Scenario.js';
 
