@@ -3,6 +3,8 @@ const sharedColors = {
   dangerFill: '#C9251B',
   favourite: '#F5B50A',
   plateBand: '#0B3FA8',
+  mastercardRed: '#EB001B',
+  mastercardYellow: '#F79E1B',
   /** For what must look the same in both themes: QR codes and number plates. */
   white: '#FFFFFF',
   black: '#000000',

@@ -1,12 +1,9 @@
 import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { createStylesHook, radius } from '../../theme';
+import { createStylesHook, radius, useTheme } from '../../theme';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
-
-/** The brand's own colours, which no theme changes. */
-const MASTERCARD_COLORS = { left: '#EB001B', right: '#F79E1B' };
 
 export function CardBrandTile({ brand }: { brand: string }) {
   return (
@@ -18,6 +15,7 @@ export function CardBrandTile({ brand }: { brand: string }) {
 
 function BrandMark({ brand }: { brand: string }) {
   const styles = useStyles();
+  const { colors } = useTheme();
 
   if (brand === 'visa') {
     return (
@@ -35,12 +33,12 @@ function BrandMark({ brand }: { brand: string }) {
   if (brand === 'mastercard') {
     return (
       <Svg width={28} height={18}>
-        <Circle cx={9} cy={9} r={8.5} fill={MASTERCARD_COLORS.left} />
+        <Circle cx={9} cy={9} r={8.5} fill={colors.mastercardRed} />
         <Circle
           cx={19}
           cy={9}
           r={8.5}
-          fill={MASTERCARD_COLORS.right}
+          fill={colors.mastercardYellow}
           opacity={0.85}
         />
       </Svg>
