@@ -5,7 +5,7 @@ import type { MapPoint } from '../../../device/MapView';
 import type { ParkingZone } from '../../../services/generated';
 import { spacing, useTheme } from '../../../theme';
 
-export const ZONE_MAP_HEIGHT = 100;
+export const ZONE_MAP_HEIGHT = 88;
 
 const FILL_OPACITY_HEX = '29';
 
